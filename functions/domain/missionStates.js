@@ -33,5 +33,5 @@ export function whyNotDeletable(mission, machine) {
     : null;
 }
 
-/** The machine's own report is the truth, but a mission that has ended stays ended. */
-export const stateAfterReport = (state, reported) => (isEnded(state) ? state : reported);
+/** The machine's own report is the truth, but a draft has no plan and an end is final. */
+export const takesReports = (state) => state === 'ready' || isActive(state);
