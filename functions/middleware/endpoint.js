@@ -8,9 +8,12 @@ import { memberBehind, signedIn } from './caller.js';
 import { assertSmall, validInput } from './input.js';
 import { EVERY_FUNCTION } from './options.js';
 
+/** The details tell the app that nothing was done, which it cannot assume of any other failure. */
+const refusal = (code, sentence) => new HttpsError(code, sentence, { sentence });
+
 function toHttpsError(error) {
-  if (error instanceof Refusal) return new HttpsError(error.code, error.message);
-  if (ValidationError.isError(error)) return new HttpsError('invalid-argument', sentenceOf(error));
+  if (error instanceof Refusal) return refusal(error.code, error.message);
+  if (ValidationError.isError(error)) return refusal('invalid-argument', sentenceOf(error));
   // The stack alone: an error object can hold the headers of a request.
   logger.error(error.stack);
   return new HttpsError('internal', 'Something went wrong on the server. Try again.');

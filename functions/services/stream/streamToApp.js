@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { accessFromClaims, isCurrentMember } from '@swathline/domain/access.js';
-import { RECORD_KINDS } from '@swathline/domain/records.js';
+import { RECORD_KINDS, SYNC_OVERLAP_MS } from '@swathline/domain/records.js';
 import { read, watch } from '../../models/database.js';
 import { farmAt, memberDoc, profileDoc } from '../../models/paths.js';
 import { memberView } from '../../models/views.js';
@@ -11,7 +11,6 @@ import { watchChanges } from './records.js';
 
 // Older changes are fetched in pages, which keeps a stream's opening small.
 const LOOK_BACK_MS = 15 * 60_000;
-const OVERLAP_MS = 30_000;
 // Cloud Functions cuts a streamed response at 10 MB.
 const MAX_BYTES = 7_000_000;
 const FRAMING_BYTES = 20;
@@ -77,7 +76,7 @@ export async function streamToApp(token, { syncedAt }, { sendChunk, signal }) {
 
     const onMember = (latest) => !isDeepStrictEqual(accessOf(token, latest), member) && end();
     keep(watch(memberDoc(token.uid), onMember, fail));
-    const since = (complete ? syncedAt : serverTime) - OVERLAP_MS;
+    const since = (complete ? syncedAt : serverTime) - SYNC_OVERLAP_MS;
     if (member) watchFarm({ farm, member }, since, { send, keep, fail });
     else send({ fleet: [] });
 

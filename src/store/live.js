@@ -1,0 +1,101 @@
+import { accessFromClaims, hasRole } from '@swathline/domain/access.js';
+import { unanswered } from '../services/failure.js';
+import { keepLiveStream } from '../services/liveStream.js';
+import { NO_FARM } from './state.js';
+
+const RETRY_MS = 3000;
+
+/** Feeds the live stream into the other parts of the store. */
+export function createLive(core, { fleet, records, trails, alerts, saved }) {
+  const { get, set, services, time } = core;
+  let stream = null;
+  let refreshing = [];
+
+  function setLink(link) {
+    set({ link, now: time.now() });
+    for (const { resolve, reject } of refreshing)
+      link === 'live' ? resolve() : reject(unanswered());
+    refreshing = [];
+  }
+
+  async function renewAccess() {
+    const access = await core.ifStillWanted(services.auth.renewAccess());
+    set({ user: { ...get().user, ...access } });
+  }
+
+  function takeHello({ member, farm, displayName }) {
+    const scope = member && JSON.stringify([member.orgId, member.machineIds]);
+    if (get().loaded && scope !== get().scope) {
+      core.reset(NO_FARM);
+      services.cache.clear();
+    }
+    const { user } = get();
+    const granted = accessFromClaims(member ?? {});
+    // Rights are gained through the ID token, but lost without waiting for one.
+    const role = hasRole(granted, user.role) ? user.role : granted.role;
+    set({ scope, farm, user: { ...user, role, displayName } });
+    if (granted.role !== user.role || granted.orgId !== user.orgId) {
+      renewAccess().catch(() => setTimeout(() => stream?.renew(), RETRY_MS));
+    }
+  }
+
+  function onEvent(event) {
+    if (event.fleet) fleet.replace(event.fleet);
+    else if (event.kind === 'alerts') alerts.take(event.records);
+    else if (event.kind) records.take(event.kind, event.records);
+    else {
+      fleet.take(event.machine);
+      trails.take(event);
+    }
+  }
+
+  function onOpened([{ hello }, ...events]) {
+    takeHello(hello);
+    alerts.announceFrom(hello.serverTime);
+    const moves = events.filter(({ machine }) => machine);
+    events.filter(({ kind }) => kind).forEach(onEvent);
+    fleet.replace(
+      events.at(-1).fleet,
+      moves.map(({ machine }) => machine),
+    );
+    moves.forEach(trails.take);
+
+    if (hello.member && !(hello.complete && get().syncedAt)) records.catchUp(hello.serverTime);
+    else set({ syncedAt: hello.serverTime, historyLoaded: true });
+    set({ loaded: true, updatedAt: time.now() });
+    setLink('live');
+    saved.save();
+  }
+
+  function onTime(serverTime) {
+    time.hear(serverTime);
+    if (get().link === 'live') set({ updatedAt: serverTime });
+  }
+
+  return {
+    renewAccess,
+
+    /** Keeps the store live until the returned function is called. */
+    connect() {
+      stream = keepLiveStream({
+        open: (signal) => services.api.openLiveStream({ syncedAt: get().syncedAt }, signal),
+        onLost: () => setLink('offline'),
+        onTime,
+        onOpened,
+        onEvent,
+      });
+      const unwatch = services.network.watch({ onLost: stream.restart, onBack: stream.renew });
+      return () => {
+        unwatch();
+        stream.stop();
+        stream = null;
+      };
+    },
+
+    async refresh() {
+      await renewAccess();
+      stream.renew();
+      await new Promise((resolve, reject) => refreshing.push({ resolve, reject }));
+    },
+  };
+}

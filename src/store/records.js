@@ -1,0 +1,79 @@
+import { ALERT_KEPT_MS } from '@swathline/domain/alerts.js';
+import { RECORD_KINDS, SYNC_OVERLAP_MS } from '@swathline/domain/records.js';
+
+/** The id of the read mark that stands for every alert up to its time. */
+export const ALL_ALERTS = 'all';
+
+const RETRY_MS = 3000;
+
+export function withReads(readMarks) {
+  const marks = Object.fromEntries(Object.values(readMarks).map(({ id, seenAt }) => [id, seenAt]));
+  return { readMarks, reads: { allAt: marks[ALL_ALERTS] ?? 0, marks } };
+}
+
+/** Keeps the copy of missions, alerts, implements and read marks, however their versions arrive. */
+export function createRecords({ get, set, setIn, call, onReset, services, time }) {
+  const deletedIds = new Set();
+  let catchingUp = null;
+  onReset(() => {
+    deletedIds.clear();
+    clearTimeout(catchingUp?.retry);
+    catchingUp = null;
+  });
+
+  function isNews(kind, record) {
+    if (kind === 'alerts' && time.now() - record.updatedAt > ALERT_KEPT_MS) return false;
+    if (kind === 'missions' && deletedIds.has(record.id)) return false;
+    return !(get()[kind][record.id]?.updatedAt >= record.updatedAt);
+  }
+
+  function take(kind, records) {
+    const news = records.filter((record) => isNews(kind, record));
+    if (!news.length) return;
+    const byId = { ...get()[kind] };
+    for (const record of news) {
+      if (record.deleted) {
+        deletedIds.add(record.id);
+        if (byId[record.id] || get().deleting[record.id]) services.cache.saveRoute(record.id, null);
+        setIn('deleting', record.id, null);
+        delete byId[record.id];
+      } else if (kind === 'missions' && get().deleting[record.id]) {
+        setIn('deleting', record.id, record);
+      } else {
+        byId[record.id] = record;
+      }
+    }
+    set(kind === 'readMarks' ? withReads(byId) : { [kind]: byId });
+  }
+
+  async function fetchChanges(kind, since, cursors) {
+    while (cursors[kind] !== null) {
+      const page = await call('listChanges', { kind, since, cursor: cursors[kind] });
+      take(kind, page.records);
+      cursors[kind] = page.cursor;
+    }
+  }
+
+  /** Fetches what changed before a stream that opened at `openedAt`, resuming if the link fails. */
+  function catchUp(openedAt) {
+    if (catchingUp) return;
+    const run = { cursors: {} };
+    const since = get().syncedAt - SYNC_OVERLAP_MS;
+    const attempt = async () => {
+      const results = await Promise.allSettled(
+        RECORD_KINDS.map((kind) => fetchChanges(kind, since, run.cursors)),
+      );
+      if (catchingUp !== run) return;
+      if (results.some(({ status }) => status === 'rejected')) {
+        run.retry = setTimeout(attempt, RETRY_MS);
+        return;
+      }
+      catchingUp = null;
+      set({ syncedAt: openedAt, historyLoaded: true });
+    };
+    catchingUp = run;
+    attempt();
+  }
+
+  return { take, catchUp };
+}

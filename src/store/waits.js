@@ -1,0 +1,5 @@
+/** For requests that move or measure a whole route or trail. */
+export const LONG_TIMEOUT_MS = 120_000;
+
+/** The cache saves the link work, but one that hangs must not hold the app up. */
+export const CACHE_WAIT_MS = 3000;
