@@ -9,13 +9,11 @@ const RETRY_MS = 3000;
 export function createLive(core, { fleet, records, trails, alerts, saved }) {
   const { get, set, services, time } = core;
   let stream = null;
-  let refreshing = [];
+  const refreshing = [];
 
   function setLink(link) {
     set({ link, now: time.now() });
-    for (const { resolve, reject } of refreshing)
-      link === 'live' ? resolve() : reject(unanswered());
-    refreshing = [];
+    refreshing.splice(0).forEach((tell) => tell(link));
   }
 
   async function renewAccess() {
@@ -95,7 +93,8 @@ export function createLive(core, { fleet, records, trails, alerts, saved }) {
     async refresh() {
       await renewAccess();
       stream.renew();
-      await new Promise((resolve, reject) => refreshing.push({ resolve, reject }));
+      const link = await new Promise((resolve) => refreshing.push(resolve));
+      if (link !== 'live') throw unanswered();
     },
   };
 }
