@@ -1,0 +1,21 @@
+const SHIPPED_UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@bugsnag',
+  'clipper2-ts',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/unit/app'],
+    testMatch: ['**/*.test.jsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/unit/app/support/nativeModules.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
+  })),
+};
