@@ -1,4 +1,5 @@
 import { frameAt } from '../geometry/frame.js';
+import { unseen } from '../sequence.js';
 import { decodePoints, encodePoints } from './pointCodec.js';
 import { cornersOf } from './simplify.js';
 
@@ -7,7 +8,10 @@ import { cornersOf } from './simplify.js';
 export const PIECE_POINTS = 300;
 
 /** The drawn trail stays within 0.25 m of every point; the rest is left for rounding. */
-export const DRAWING_TOLERANCE_M = 0.24;
+export const DRAWING_TOLERANCE_M = 0.242;
+
+// An outline is made once and drawn often, so it is worth a wider search for few vertices.
+const OUTLINE_BREADTH = 32;
 
 // About 200 m north to south. Points come every second, so a longer step is a false fix.
 const LONGEST_STEP_DEG = 0.002;
@@ -22,13 +26,8 @@ export const leadsTo = (a, b) =>
   Math.abs(b.lat - a.lat) < LONGEST_STEP_DEG &&
   Math.abs(b.lon - a.lon) < 2 * LONGEST_STEP_DEG;
 
-const byNumber = (a, b) => a.boot - b.boot || a.seq - b.seq;
-
 /** Points in the order that they were driven, each once. */
-export const inDrivenOrder = (points) =>
-  [...points]
-    .sort(byNumber)
-    .filter((point, index, all) => index === 0 || byNumber(all[index - 1], point) !== 0);
+export const inDrivenOrder = (points) => unseen([], points);
 
 /** Splits points in driven order at every gap. */
 export function stretchesOf(points) {
@@ -57,12 +56,12 @@ export const workedLegsOf = (stretch) =>
   legsOf(stretch, (a, b) => a.working !== b.working).filter(([first]) => first.working);
 
 /** Keeps a stretch's ends and corners, and the points where work or a pause begins or ends. */
-export function simplifyStretch(stretch, toleranceM) {
+export function simplifyStretch(stretch, toleranceM, breadth) {
   const { toXY } = frameAt(positionOf(stretch[0]));
   const kept = [stretch[0]];
   for (const leg of legsOf(stretch, (a, b) => a.working !== b.working || !a.paused !== !b.paused)) {
     const line = leg.map((point) => toXY(positionOf(point)));
-    for (const index of cornersOf(line, toleranceM).slice(1)) kept.push(leg[index]);
+    for (const index of cornersOf(line, toleranceM, breadth).slice(1)) kept.push(leg[index]);
   }
   return kept;
 }
@@ -78,4 +77,8 @@ export const readOutline = (outline) =>
 
 /** All that is needed to draw a piece, as text. Its points are in driven order. */
 export const outlineOf = (points) =>
-  writeOutline(stretchesOf(points).map((stretch) => simplifyStretch(stretch, DRAWING_TOLERANCE_M)));
+  writeOutline(
+    stretchesOf(points).map((stretch) =>
+      simplifyStretch(stretch, DRAWING_TOLERANCE_M, OUTLINE_BREADTH),
+    ),
+  );
