@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { act, render } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import AppFrame from '../../../../src/components/AppFrame.jsx';
@@ -48,6 +48,10 @@ export async function renderScreen(Component, { params, props, ...options } = {}
   );
 
   render(<Component {...(props ?? { navigation, route: { params } })} />, { wrapper });
+  // Lists finish drawing a frame later.
+  const drawn = jest.fn();
+  requestAnimationFrame(drawn);
+  await waitFor(() => expect(drawn).toHaveBeenCalled(), { interval: 1 });
   await act(async () => {});
   return { ...app, navigation };
 }

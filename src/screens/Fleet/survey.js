@@ -1,0 +1,61 @@
+import { connectionOf, hasLivePosition } from '@swathline/domain/connection.js';
+import { shallow } from 'zustand/vanilla/shallow';
+import { markerOf } from '../../utils/machineFacts.js';
+import { attentionFor } from './attention.js';
+
+/**
+ * A selector that walks the whole fleet. It runs again each second and when a mission or the fleet
+ * itself changes, but not for every point from every machine.
+ */
+function fleetWide(select) {
+  let seen;
+  let result;
+  return (state) => {
+    const inputs = [Math.floor(state.now / 1000), state.machineIds, state.missions, state.link];
+    if (!shallow(inputs, seen)) {
+      seen = inputs;
+      const machines = state.machineIds.map((id) => state.machines[id]);
+      const next = select(machines, state);
+      if (!shallow(next, result)) result = next;
+    }
+    return result;
+  };
+}
+
+const idsOf = (machines) => machines.map(({ id }) => id);
+
+export const selectNeedyIds = fleetWide((machines, state) =>
+  idsOf(
+    machines
+      .map((machine) => ({ id: machine.id, need: attentionFor(machine, state) }))
+      .filter(({ need }) => need)
+      .sort((a, b) => a.need.rank - b.need.rank),
+  ),
+);
+
+export const selectWorkingIds = fleetWide((machines, { missions }) =>
+  idsOf(
+    machines.filter(({ currentMissionId }) =>
+      ['starting', 'running'].includes(missions[currentMissionId]?.state),
+    ),
+  ),
+);
+
+export const selectOnlineCount = fleetWide(
+  (machines, { now }) =>
+    machines.filter((machine) => connectionOf(machine, now) === 'online').length,
+);
+
+export const selectMarkers = fleetWide((machines, { now }) =>
+  machines.flatMap((machine) => markerOf(machine, hasLivePosition(machine, now))),
+);
+
+/** By machine id, the words that a search can find it by. */
+export const selectSearchTexts = fleetWide((machines, { missions }) =>
+  Object.fromEntries(
+    machines.map(({ id, name, model, currentMissionId }) => {
+      const mission = missions[currentMissionId];
+      return [id, [name, model, mission?.name, mission?.fieldName].join('\n').toLowerCase()];
+    }),
+  ),
+);

@@ -1,0 +1,49 @@
+import { systemLevel, SYSTEMS } from '@swathline/domain/systems.js';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import Card from '../../components/Card.jsx';
+import IconDisc from '../../components/IconDisc.jsx';
+import StatusBadge from '../../components/StatusBadge.jsx';
+import { LEVEL_LABELS, SYSTEM_LABELS } from '../../constants/labels.js';
+import { GAP } from '../../constants/layout.js';
+import { useAppState } from '../../hooks/useApp.js';
+
+function Tile({ machineId, system, onOpen }) {
+  const level = useAppState((state) => systemLevel(state.machines[machineId], system, state.now));
+  const { label, icon } = SYSTEM_LABELS[system];
+  const status = LEVEL_LABELS[level];
+
+  return (
+    <Card
+      aria-label={`${label}: ${status.label}`}
+      onPress={() => onOpen(system)}
+      style={styles.tile}
+    >
+      <IconDisc icon={icon} tone={status.tone} solid />
+      <Text variant="titleSmall">{label}</Text>
+      <StatusBadge {...status} />
+    </Card>
+  );
+}
+
+export default function SystemTiles(props) {
+  return (
+    <View style={styles.grid}>
+      {SYSTEMS.map((system) => (
+        <Tile key={system} system={system} {...props} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '31.5%',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 2,
+    paddingVertical: GAP,
+  },
+});
