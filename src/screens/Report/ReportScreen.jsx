@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import DeleteMissionDialog from '../../components/DeleteMissionDialog.jsx';
+import ErrorState from '../../components/ErrorState.jsx';
+import LoadingState from '../../components/LoadingState.jsx';
+import RecordGate from '../../components/RecordGate.jsx';
+import Screen from '../../components/Screen.jsx';
+import { useMission } from '../../hooks/useMachine.js';
+import { useCanControl } from '../../hooks/useRole.js';
+import NextRunButtons from './NextRunButtons.jsx';
+import { useReport } from './useReport.js';
+import WorkReport from './WorkReport.jsx';
+
+function ReportLoader({ mission, onDelete }) {
+  const { report, error, retry } = useReport(mission);
+  if (report) return <WorkReport mission={mission} report={report} onDelete={onDelete} />;
+  if (error)
+    return <ErrorState title="The report could not be loaded" message={error} onRetry={retry} />;
+  return <LoadingState label="Measuring the work…" />;
+}
+
+export default function ReportScreen({ navigation, route }) {
+  const { missionId } = route.params;
+  const canControl = useCanControl();
+  const [deleting, setDeleting] = useState(null);
+  const mission = useMission(missionId) ?? deleting;
+
+  function closeDialog({ deleted }) {
+    setDeleting(null);
+    if (deleted) navigation.goBack();
+  }
+
+  if (!mission) return <RecordGate kind="mission" id={missionId} />;
+
+  return (
+    <Screen scroll={false} footer={canControl ? <NextRunButtons mission={mission} /> : null}>
+      <ReportLoader
+        key={missionId}
+        mission={mission}
+        onDelete={canControl ? () => setDeleting(mission) : null}
+      />
+      <DeleteMissionDialog mission={deleting} onClose={closeDialog} />
+    </Screen>
+  );
+}
