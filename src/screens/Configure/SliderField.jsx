@@ -1,0 +1,82 @@
+import Slider from '@react-native-community/slider';
+import { useField, useFormikContext } from 'formik';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import FieldFrame from '../../components/FieldFrame.jsx';
+import MutedText from '../../components/MutedText.jsx';
+import TextBox from '../../components/TextBox.jsx';
+import { FONT } from '../../constants/fonts.js';
+import { MAX_LABEL_SCALE, TARGET } from '../../constants/layout.js';
+
+/** A metric form value, dragged or typed in the user's units. `step` is in those units. */
+export default function SliderField({ name, label, measure, range, step, hint, problem }) {
+  const { colors } = useTheme();
+  const { isSubmitting } = useFormikContext();
+  const [{ value }, { error, touched, initialValue }, { setValue, setTouched }] = useField(name);
+  // Half-typed text such as "7," stays as it is until the value changes some other way.
+  const [typed, setTyped] = useState(null);
+  const text = typed && Object.is(typed.value, value) ? typed.text : measure.toInput(value);
+  const { min, max } = measure.limits(range);
+  const clamp = (number) => Math.min(max, Math.max(min, number));
+  const position = clamp(Number(measure.toInput(value)) || min);
+
+  function enter(entered) {
+    const metric = measure.fromInput(entered, initialValue);
+    setTyped({ text: entered, value: metric });
+    setValue(metric);
+  }
+
+  return (
+    <View>
+      <FieldFrame hint={hint} error={(touched && error) || problem}>
+        <View style={styles.row}>
+          <Text variant="labelMedium" style={styles.label}>
+            {label}
+          </Text>
+          <TextBox
+            label={label}
+            value={text}
+            inputMode="decimal"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            readOnly={isSubmitting}
+            invalid={Boolean((touched && error) || problem)}
+            onChangeText={enter}
+            onBlur={() => setTouched(true)}
+            right={<MutedText maxFontSizeMultiplier={MAX_LABEL_SCALE}>{measure.unit}</MutedText>}
+            style={styles.box}
+            inputStyle={styles.readout}
+          />
+        </View>
+      </FieldFrame>
+      <Slider
+        accessibilityLabel={`${label} slider`}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={position}
+        aria-valuetext={`${position} ${measure.unit}`}
+        value={position}
+        // Ends on whole steps keep every stop a round number in either unit.
+        minimumValue={Math.floor(min / step) * step}
+        maximumValue={Math.ceil(max / step) * step}
+        step={step}
+        disabled={isSubmitting}
+        onValueChange={(stop) => enter(String(clamp(Number(stop.toFixed(2)))))}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
+  box: { width: 168 },
+  readout: { fontFamily: FONT.bold, fontSize: 28, textAlign: 'right' },
+  slider: { height: TARGET },
+});
