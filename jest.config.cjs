@@ -6,6 +6,8 @@ const SHIPPED_UNCOMPILED = [
   '@shopify/flash-list',
   '@bugsnag',
   'clipper2-ts',
+  'flatbush',
+  'flatqueue',
 ];
 
 module.exports = {

@@ -23,7 +23,7 @@ export default function ConfirmDialog({
     <Portal>
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
         <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.snug}>
             <View role="dialog" aria-modal aria-label={title} style={styles.content}>
               <Heading variant="titleLarge">{title}</Heading>
               {message ? <Text variant="bodyLarge">{message}</Text> : null}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: PADDING,
   },
+  snug: { flexGrow: 0 },
   content: { paddingHorizontal: 20, paddingBottom: 20, gap: GAP },
 });

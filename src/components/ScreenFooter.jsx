@@ -17,7 +17,11 @@ export default function ScreenFooter({ stopMachineId, children }) {
   return (
     <View style={[styles.footer, filled && bar, { paddingBottom: bottom }]}>
       <View style={styles.column}>
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.snug}
+        >
           {stopMachineId ? (
             <EmergencyStopNotice machineId={stopMachineId} style={styles.part} />
           ) : null}
@@ -33,5 +37,6 @@ const styles = StyleSheet.create({
   footer: { flexShrink: 1 },
   bar: { borderTopWidth: 1, paddingTop: 8 },
   column: { ...COLUMN, flexShrink: 1, paddingHorizontal: PADDING },
+  snug: { flexGrow: 0 },
   part: { gap: 8, marginBottom: 8 },
 });

@@ -110,7 +110,8 @@ test('from tablet width the list, the map and the alerts show together', async (
   expect(cards()).toHaveLength(1);
   expect(screen.getByTestId('map')).toBeVisible();
   expect(screen.getByText('Obstacle ahead')).toBeVisible();
-  act(() => Dimensions.set({ window: phone }));
+  screen.unmount();
+  Dimensions.set({ window: phone });
 });
 
 test('the bell counts only unread alerts', async () => {
