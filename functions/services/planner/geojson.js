@@ -7,25 +7,28 @@ import { nameOf, numberOf } from './text.js';
 // WGS84 under its three names, and ETRS89, which European registries publish as its equal.
 const DEGREE_SYSTEMS = /(CRS:?84|\b4326|\b4979|\b4258)$/i;
 const DEEPEST_NESTING = 8;
+const SHAPE_TYPES = ['Point', 'LineString', 'Polygon'].flatMap((type) => [type, `Multi${type}`]);
+const UNUSED_NOTE =
+  'The file has other shapes with no known role. They are not treated as obstacles.';
 const ROLES = ['boundary', 'path', 'guidance', 'obstacle'];
 
 const lowerCaseKeys = (properties) =>
   Object.fromEntries(Object.entries(properties ?? {}).map(([k, v]) => [k.toLowerCase(), v]));
 
+/** A shape that cannot be read may be the route or an obstacle, so it is never passed over. */
 function geometriesOf(geometry, depth = 0) {
-  if (geometry?.type !== 'GeometryCollection') return geometry ? [geometry] : [];
-  if (depth > DEEPEST_NESTING || !Array.isArray(geometry.geometries)) return [];
-  return geometry.geometries.flatMap((inner) => geometriesOf(inner, depth + 1));
+  if (!geometry) return [];
+  if (SHAPE_TYPES.includes(geometry.type)) return [geometry];
+  if (geometry.type !== 'GeometryCollection' || depth > DEEPEST_NESTING) {
+    const type = nameOf(geometry.type);
+    const found = type ? `the unknown type “${type}”` : 'a part with no type';
+    throw new Refusal(`The file is not GeoJSON: it has ${found}. Export it as GeoJSON or ISOXML.`);
+  }
+  return [geometry.geometries].flat().flatMap((inner) => geometriesOf(inner, depth + 1));
 }
 
 function featuresOf(root) {
-  const members = root?.type === 'FeatureCollection' ? root.features : [root];
-  if (
-    !Array.isArray(members) ||
-    !/Feature|Polygon|LineString|Point|Geometry/.test(nameOf(root?.type))
-  ) {
-    throw new Refusal('The file is JSON but not GeoJSON. Export it as GeoJSON or ISOXML.');
-  }
+  const members = Array.isArray(root.features) ? root.features : [root];
   return members.filter(Boolean).map((member) => {
     const properties = lowerCaseKeys(member.properties);
     const role = nameOf(properties.role)?.toLowerCase();
@@ -34,7 +37,7 @@ function featuresOf(root) {
       name: nameOf(properties.name),
       role: ROLES.includes(role) ? role : null,
       widthM: numberOf(properties.widthm),
-      geometries: geometriesOf(member.type === 'Feature' ? member.geometry : member),
+      geometries: geometriesOf(member.geometry === undefined ? member : member.geometry),
     };
   });
 }
@@ -73,6 +76,8 @@ export function findGeoJsonTasks(root) {
   const obstacles = features.filter(({ role }) => role === 'obstacle');
   const system = nameOf(root.crs?.properties?.name ?? root.crs?.properties?.code);
   const single = paths.length > 0 || fields.length < 2;
+  const used = new Set([...fields, ...paths, ...guides, ...obstacles]);
+  const unused = features.some((feature) => feature.geometries.length > 0 && !used.has(feature));
 
   function read(parts) {
     if (system && !DEGREE_SYSTEMS.test(system)) {
@@ -94,6 +99,7 @@ export function findGeoJsonTasks(root) {
       field: { ...field, name: parts[0].name },
       lines: paths.length > 0 ? shapesOf(paths, 'LineString') : null,
       patterns,
+      notes: unused ? [UNUSED_NOTE] : [],
       widthM: [...paths, ...parts, ...patterns].find(({ widthM }) => widthM)?.widthM,
     };
   }

@@ -1,4 +1,5 @@
 import { Refusal } from '@swathline/domain/refusal.js';
+import { numberOf } from './text.js';
 
 export const EXPORT_AS_WGS84 = 'Export it again as WGS84 longitude and latitude (EPSG:4326).';
 
@@ -11,7 +12,7 @@ export function listOf(value) {
 }
 
 function readPosition(position) {
-  const [lon, lat] = listOf(position);
+  const [lon, lat] = listOf(position).map(numberOf);
   if (!Number.isFinite(lon) || !Number.isFinite(lat)) throw damaged();
   if (Math.abs(lon) > 180 || Math.abs(lat) > 90) {
     throw new Refusal(

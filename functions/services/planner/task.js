@@ -56,7 +56,7 @@ export function buildTask(name, content, entry) {
       statedSpeedKmh &&
         !speedKmh &&
         `The task's speed of ${statedSpeedKmh} km/h is out of range and is not used.`,
-      ...(content.notes ?? []),
+      ...content.notes,
     ].filter(Boolean),
   };
 }

@@ -1,17 +1,16 @@
-import Slider from '@react-native-community/slider';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import FieldFrame from '../../components/FieldFrame.jsx';
 import MutedText from '../../components/MutedText.jsx';
 import TextBox from '../../components/TextBox.jsx';
+import ValueSlider from '../../components/ValueSlider.jsx';
 import { FONT } from '../../constants/fonts.js';
-import { MAX_LABEL_SCALE, TARGET } from '../../constants/layout.js';
+import { MAX_LABEL_SCALE } from '../../constants/layout.js';
 
 /** A metric form value, dragged or typed in the user's units. `step` is in those units. */
 export default function SliderField({ name, label, measure, range, step, hint, problem }) {
-  const { colors } = useTheme();
   const { isSubmitting } = useFormikContext();
   const [{ value }, { error, touched, initialValue }, { setValue, setTouched }] = useField(name);
   // Half-typed text such as "7," stays as it is until the value changes some other way.
@@ -51,23 +50,16 @@ export default function SliderField({ name, label, measure, range, step, hint, p
           />
         </View>
       </FieldFrame>
-      <Slider
-        accessibilityLabel={`${label} slider`}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={position}
-        aria-valuetext={`${position} ${measure.unit}`}
+      <ValueSlider
+        label={`${label} slider`}
+        valueText={measure(value)}
         value={position}
         // Ends on whole steps keep every stop a round number in either unit.
-        minimumValue={Math.floor(min / step) * step}
-        maximumValue={Math.ceil(max / step) * step}
+        min={Math.floor(min / step) * step}
+        max={Math.ceil(max / step) * step}
         step={step}
         disabled={isSubmitting}
-        onValueChange={(stop) => enter(String(clamp(Number(stop.toFixed(2)))))}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
+        onChange={(stop) => enter(String(clamp(Number(stop.toFixed(2)))))}
       />
     </View>
   );
@@ -78,5 +70,4 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   box: { width: 168 },
   readout: { fontFamily: FONT.bold, fontSize: 28, textAlign: 'right' },
-  slider: { height: TARGET },
 });

@@ -23,7 +23,7 @@ export default function MissionRow({ mission, onDelete }) {
   }
 
   function finishSwipe() {
-    swipeable.current.close();
+    swipeable.current?.close();
     onDelete(mission);
   }
 

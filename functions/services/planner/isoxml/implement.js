@@ -16,8 +16,8 @@ function elementTrees(device, logged) {
     const { A: id, B: objectId, C: type, F: parentId } = element;
     const declared = childrenOf(element, 'DOR').flatMap(({ A }) => properties.get(A) ?? []);
     const pairs = [
-      ...logged.filter(({ C: elementId }) => elementId === id).map(({ A, B }) => [A, B]),
       ...declared.map(({ B, C }) => [B, C]),
+      ...logged.filter(({ C: elementId }) => elementId === id).map(({ A, B }) => [A, B]),
     ];
     const values = new Map(pairs.map(([ddi, value]) => [parseInt(ddi, 16), numberOf(value)]));
     byObjectId.set(objectId, { type, parentId, values, parts: [] });
