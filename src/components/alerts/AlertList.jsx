@@ -7,6 +7,7 @@ import { Text } from 'react-native-paper';
 import { COLUMN, GAP, PADDING } from '../../constants/layout.js';
 import { useActions, useAppState } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useUnreadCount } from '../../hooks/useUnreadCount.js';
 import ActionButton from '../ActionButton.jsx';
 import EmptyState from '../EmptyState.jsx';
 import LoadingState from '../LoadingState.jsx';
@@ -25,7 +26,7 @@ export default function AlertList() {
   const complete = useAppState((state) => state.historyLoaded);
   const marking = useAsyncAction((id) => (id ? markAlertRead(id) : markAllAlertsRead()));
   const alerts = useMemo(() => Object.values(byId).sort((a, b) => b.lastAt - a.lastAt), [byId]);
-  const unread = alerts.filter((alert) => !isRead(alert, reads)).length;
+  const unread = useUnreadCount();
 
   function open(alert) {
     if (!offline && !isRead(alert, reads)) marking.run(alert.id);

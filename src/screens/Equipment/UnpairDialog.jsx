@@ -13,7 +13,7 @@ export default function UnpairDialog({ machine: { id, name }, onClose }) {
       title={`Unpair ${name}?`}
       message="Nobody will be able to watch or stop it from Swathline. Missions that it has not begun are deleted; its finished work stays in the logbook."
       error={unpair.error}
-      confirm={{ kind: 'danger', label: 'Unpair', busy: unpair.busy, onPress: unpair.run }}
+      confirm={{ kind: 'danger', label: 'Unpair machine', busy: unpair.busy, onPress: unpair.run }}
       onCancel={onClose}
     >
       {hasMission && !unpair.error && (

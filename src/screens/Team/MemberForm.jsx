@@ -1,6 +1,6 @@
 import { emailSchema, isCurrentMember, membershipSchema } from '@swathline/domain/access.js';
 import { FormikProvider, useFormik } from 'formik';
-import { useContext } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import ActionButton from '../../components/ActionButton.jsx';
 import Card from '../../components/Card.jsx';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
@@ -9,6 +9,7 @@ import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { AppContext, useAppState } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import UnsavedGuard from '../Configure/UnsavedGuard.jsx';
 import EndDateChoice from './EndDateChoice.jsx';
 import InvitationNotice from './InvitationNotice.jsx';
 import MachineChoice from './MachineChoice.jsx';
@@ -23,6 +24,7 @@ const schema = membershipSchema.shape({ email: emailSchema });
 export default function MemberForm({ member, onDone }) {
   const { actions, now } = useContext(AppContext);
   const offline = useAppState((state) => state.link === 'offline');
+  const [saved, setSaved] = useState(false);
   const save = useAsyncAction(({ email, ...terms }) =>
     member
       ? actions.updateMember({ id: member.id, ...terms })
@@ -35,11 +37,13 @@ export default function MemberForm({ member, onDone }) {
       role === 'manager' || until === member?.until || isCurrentMember({ until }, now())
         ? {}
         : { until: 'This day has passed' },
-    async onSubmit(values) {
-      const saved = await save.run(schema.cast(values, { stripUnknown: true }));
-      if (saved && member) onDone();
-    },
+    onSubmit: (values) => save.run(schema.cast(values, { stripUnknown: true })).then(setSaved),
   });
+
+  // Not straight after the save: the guard below has to stand down first.
+  useEffect(() => {
+    if (saved && member) onDone();
+  }, [saved, member, onDone]);
 
   const problem = form.submitCount > 0 && !form.isValid ? 'Check the marked fields.' : save.error;
   const footer = (
@@ -73,8 +77,11 @@ export default function MemberForm({ member, onDone }) {
             <EndDateChoice />
           </>
         )}
-        {member && <RemoveMember member={member} disabled={offline} onRemoved={onDone} />}
-        {!member && save.result && (
+        {member && (
+          <RemoveMember member={member} disabled={offline} onRemoved={() => setSaved(true)} />
+        )}
+        <UnsavedGuard unsaved={form.dirty && !saved} />
+        {!member && saved && (
           <ConfirmDialog
             title="Added to the team"
             message={

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import EmptyState from '../../components/EmptyState.jsx';
 import Screen from '../../components/Screen.jsx';
 import MemberForm from './MemberForm.jsx';
@@ -28,7 +29,7 @@ function KnownMember({ id, onDone }) {
 
 export default function MemberScreen({ navigation, route }) {
   const id = route.params?.memberId;
-  const backToTeam = () => navigation.popTo('Team');
+  const backToTeam = useCallback(() => navigation.popTo('Team'), [navigation]);
 
   return id ? <KnownMember id={id} onDone={backToTeam} /> : <MemberForm onDone={backToTeam} />;
 }
