@@ -1,8 +1,7 @@
 import { relative, resolve } from 'node:path';
 import { LOOPBACK } from './ports.js';
+import { FUNCTIONS_PATH, PROJECT_ID } from './project.js';
 
-// The prefix tells the Firebase CLI that no real project stands behind it.
-const PROJECT_ID = 'demo-swathline';
 const FUNCTIONS_DIR = resolve(import.meta.dirname, '../../functions');
 
 /** Every port that the Firebase CLI opens. Left out, it would take the same ones for each stack. */
@@ -32,14 +31,11 @@ export const firebaseJson = ({ folder, host, ports }) => ({
 });
 
 /** What a process needs in its environment to use the stack. */
-export function stackEnv({ ports, oneProcess }) {
-  const path = oneProcess ? '' : `/${PROJECT_ID}/us-central1`;
-  return {
-    GCLOUD_PROJECT: PROJECT_ID,
-    FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
-    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
-    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
-    FUNCTIONS_URL: `http://${LOOPBACK}:${ports.functions}${path}`,
-    METADATA_SERVER_DETECTION: 'none',
-  };
-}
+export const stackEnv = (ports) => ({
+  GCLOUD_PROJECT: PROJECT_ID,
+  FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+  FUNCTIONS_URL: `http://${LOOPBACK}:${ports.functions}${FUNCTIONS_PATH}`,
+  METADATA_SERVER_DETECTION: 'none',
+});

@@ -17,6 +17,7 @@ export async function pairKit(code, { model = 'Fieldhand 180', cameras = [] } = 
 
 /** Resolves once the server has stored the machine's present state and all it has recorded. */
 export function caughtUp(machine) {
+  machine.drive();
   const { boot, seq } = machine.nextState();
   const owed = machine.outbox.held();
   machine.emit('news');

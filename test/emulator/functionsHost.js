@@ -4,6 +4,7 @@ import express from 'express';
 import * as functions from '../../functions/index.js';
 import { reportReady } from './child.js';
 import { serve } from './ports.js';
+import { FUNCTIONS_PATH } from './project.js';
 
 // As the Functions Framework parses bodies, under Cloud Run's cap on a request.
 const parsing = {
@@ -27,7 +28,7 @@ const app = express()
   );
 
 for (const [name, handler] of Object.entries(functions)) {
-  if (!handler.__endpoint.scheduleTrigger) app.use(`/${name}`, handler);
+  if (!handler.__endpoint.scheduleTrigger) app.use(`${FUNCTIONS_PATH}/${name}`, handler);
 }
 
 await serve(app, { port: Number(process.env.PORT), host: process.env.HOST });

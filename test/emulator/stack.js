@@ -40,7 +40,7 @@ const warmCommandPath = (functionsUrl) =>
  */
 export async function startStack({ oneProcess = true, host = LOOPBACK, ports: wanted } = {}) {
   const ports = await freePorts({ ...ANY_PORTS, ...wanted }, host);
-  const env = stackEnv({ ports, oneProcess });
+  const env = stackEnv(ports);
   const projectId = env.GCLOUD_PROJECT;
   const only = oneProcess ? ['auth', 'firestore'] : ['auth', 'firestore', 'functions'];
   const cli = await startFirebaseCli({ only, host, ports, projectId });
@@ -56,6 +56,7 @@ export async function startStack({ oneProcess = true, host = LOOPBACK, ports: wa
   };
   const stack = {
     env,
+    ports,
     functionsUrl: env.FUNCTIONS_URL,
     logPath: cli.logPath,
     functionsPid: () => children.functionsHost.pid,

@@ -30,11 +30,13 @@ export class Kit extends EventEmitter {
   plan = null;
   /** Logged fixes that missions replay in place of their route. */
   track = null;
+  /** Makes the next mission start as though this long ago, and back-fill the work since. */
+  headStartMs = 0;
   /** The newest state that the server is known to have. */
   storedState = { boot: 0, seq: 0 };
   #job;
   #seq;
-  #drivenAt;
+  #drivenAt = 0;
 
   constructor({ position: [lon, lat], energyPct, timeScale }) {
     super();
@@ -58,10 +60,12 @@ export class Kit extends EventEmitter {
     this.clock = createServerClock(() => performance.now());
   }
 
-  /** Until the server has been heard, this computer's clock plays GNSS time. */
-  stamp = () => this.clock.earliest() ?? Date.now();
+  /** The time at `at` on the monotonic clock. This computer's own clock plays GNSS time. */
+  #stamp(at = performance.now()) {
+    return (this.clock.earliest() ?? Date.now()) - Math.round(performance.now() - at);
+  }
 
-  #numbered = (list, ts = this.stamp()) => ({ boot: this.boot, seq: ++this.#seq[list], ts });
+  #numbered = (list, at) => ({ boot: this.boot, seq: ++this.#seq[list], ts: this.#stamp(at) });
 
   #missionId = () => (this.underWay ? this.mission.id : null);
 
@@ -76,9 +80,9 @@ export class Kit extends EventEmitter {
     };
   }
 
-  recordPoint(ts) {
+  recordPoint(at) {
     const point = {
-      ...this.#numbered('points', ts),
+      ...this.#numbered('points', at),
       missionId: this.#missionId(),
       ...this.pose,
       ...(this.mission?.state === 'paused' && { paused: true }),
@@ -131,19 +135,19 @@ export class Kit extends EventEmitter {
 
   /** Drives on for the time since the last point, and spreads the new points over that time. */
   drive() {
-    if (this.mission?.state !== 'running') return;
-    const realSeconds = (performance.now() - this.#drivenAt) / 1000;
-    const seconds = realSeconds * this.timeScale;
-    const steps = Math.max(1, Math.round(Math.min(seconds, realSeconds * POINTS_PER_SECOND)));
-    const poses = [];
-    for (let n = 0; n < steps && !this.#job.done() && this.energyPct > RESERVE_PCT; n += 1) {
-      poses.push(...this.#job.step(seconds / steps));
-      this.energyPct -= fuelUsedPct(poses.at(-1) ?? this.pose, seconds / steps);
-    }
-    this.#passThrough(poses);
-    if (this.moving && this.energyPct <= RESERVE_PCT) {
-      this.raise('low_energy', 'critical', OUT_OF_FUEL);
-      this.pause(OUT_OF_FUEL);
+    const spanMs = performance.now() - this.#drivenAt;
+    const steps = Math.max(
+      1,
+      Math.round((spanMs / 1000) * Math.min(this.timeScale, POINTS_PER_SECOND)),
+    );
+    const seconds = (spanMs / steps / 1000) * this.timeScale;
+    for (let n = 0; n < steps && this.mission?.state === 'running'; n += 1) {
+      this.energyPct -= fuelUsedPct(this.pose, seconds);
+      this.#passThrough(this.#job.step(seconds), spanMs / steps);
+      if (this.moving && this.energyPct <= RESERVE_PCT) {
+        this.raise('low_energy', 'critical', OUT_OF_FUEL);
+        this.pause(OUT_OF_FUEL);
+      }
     }
   }
 
@@ -151,37 +155,39 @@ export class Kit extends EventEmitter {
   finish() {
     if (!this.underWay) return;
     if (this.mission.state !== 'running') this.#enter('running');
-    this.#passThrough(this.#job.step(Infinity));
+    this.#passThrough(this.#job.step(Infinity), 0);
   }
 
-  #passThrough(poses) {
-    const spanMs = performance.now() - this.#drivenAt;
-    const now = this.stamp();
+  #passThrough(poses, spanMs) {
+    const from = this.#drivenAt;
     this.#drivenAt += spanMs;
     poses.forEach((pose, index) => {
       this.pose = pose;
-      this.recordPoint(now - Math.floor(spanMs * (1 - (index + 1) / poses.length)));
+      this.recordPoint(from + (spanMs * (index + 1)) / poses.length);
     });
-    if (this.#job.done()) this.#enter('completed');
+    if (this.#job.done()) this.#enter('completed', null, this.#drivenAt);
   }
 
   #start(id, plan) {
+    const at = performance.now() - this.headStartMs;
     this.plan = plan;
     this.missionsRun.add(id);
     this.#job = this.track ? createTrackJob(plan, this.track) : createRouteJob(plan, this.pose);
-    this.mission = { id, state: 'starting', startedAt: this.stamp() };
-    this.#enter('starting');
+    this.mission = { id, startedAt: this.#stamp(at) };
+    this.#enter('starting', null, at);
+    if (this.headStartMs > 0) this.#enter('running', null, at);
+    this.headStartMs = 0;
   }
 
-  #enter(state, reason = null) {
+  #enter(state, reason = null, at = performance.now()) {
     const ended = isEnded(state);
     this.pose =
       state === 'running' ? this.#job.pose() : { ...this.pose, speedKmh: 0, working: false };
-    this.#drivenAt = performance.now();
+    this.#drivenAt = at;
     // The point where the machine came to rest still belongs to the mission.
-    if (ended) this.recordPoint();
-    this.mission = { ...this.mission, state, reason, endedAt: ended ? this.stamp() : null };
-    if (!ended) this.recordPoint();
+    if (ended) this.recordPoint(at);
+    this.mission = { ...this.mission, state, reason, endedAt: ended ? this.#stamp(at) : null };
+    if (!ended) this.recordPoint(at);
     this.emit('mission', { ...this.mission, at: Date.now() });
     this.emit('news');
   }

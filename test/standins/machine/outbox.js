@@ -1,4 +1,4 @@
-import { inRanges } from '@swathline/domain/sequence.js';
+import { inRanges, isAfter } from '@swathline/domain/sequence.js';
 
 const POINTS_PER_POST = 1000;
 const EVENTS_PER_POST = 50;
@@ -44,7 +44,7 @@ export function createOutbox() {
           (item) => !inRanges(received?.[list] ?? [], item) && !refused.includes(item),
         );
       }
-      return !(kept.points[0]?.ts < post.points?.at(-1)?.ts);
+      return kept.points.length === 0 || isAfter(kept.points[0], post.points?.at(-1));
     },
   };
 }
