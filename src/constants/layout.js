@@ -6,7 +6,6 @@ export const TARGET = 48;
 // Machine controls are worked with gloves on.
 export const CONTROL_TARGET = 56;
 
-export const HEADER_HEIGHT = 56;
 const CONTENT_WIDTH = 720;
 export const TABLET_WIDTH = 768;
 

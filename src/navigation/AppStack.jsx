@@ -4,7 +4,6 @@ import { useTheme } from 'react-native-paper';
 import { useAppState } from '../hooks/useApp.js';
 import { useCanManage } from '../hooks/useRole.js';
 import SignInScreen from '../screens/SignIn/SignInScreen.jsx';
-import BannerLayer from './BannerLayer.jsx';
 import { linking } from './linking.js';
 import { ROUTES } from './routes.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
@@ -43,7 +42,6 @@ export default function AppStack() {
           />
         )}
       </Stack.Navigator>
-      <BannerLayer />
     </NavigationContainer>
   );
 }

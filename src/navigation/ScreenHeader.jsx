@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AlertBanner from '../components/alerts/AlertBanner.jsx';
 import Heading from '../components/Heading.jsx';
 import IconAction from '../components/IconAction.jsx';
-import { HEADER_HEIGHT, MAX_LABEL_SCALE } from '../constants/layout.js';
+import { MAX_LABEL_SCALE } from '../constants/layout.js';
 import { useAppState } from '../hooks/useApp.js';
 
 /** What the screen is about, so that nobody commands one machine while thinking of another. */
@@ -18,6 +20,7 @@ function subjectOf(state, { machineId, missionId } = {}) {
 export default function ScreenHeader({ navigation, route, options, back }) {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const focused = useIsFocused();
   const subject = useAppState((state) => subjectOf(state, route.params));
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_LABEL_SCALE };
   const ground = { backgroundColor: colors.header, paddingTop: top };
@@ -50,12 +53,16 @@ export default function ScreenHeader({ navigation, route, options, back }) {
         </View>
         {options.headerRight?.()}
       </View>
+      {/* Part of the header, so that it pushes the screen down and never covers a control. */}
+      {focused ? (
+        <AlertBanner onOpen={({ machineId }) => navigation.navigate('Machine', { machineId })} />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: HEADER_HEIGHT, padding: 4 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 56, padding: 4 },
   words: { flex: 1 },
   first: { marginLeft: 12 },
 });

@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { isRead } from '@swathline/domain/alerts.js';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import IconAction from '../../components/IconAction.jsx';
-import { useAppState } from '../../hooks/useApp.js';
+import { useUnreadCount } from '../../hooks/useUnreadCount.js';
 
 export default function FleetActions() {
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
-  const alerts = useAppState((state) => state.alerts);
-  const reads = useAppState((state) => state.reads);
-  const unread = useMemo(
-    () => Object.values(alerts).filter((alert) => !isRead(alert, reads)).length,
-    [alerts, reads],
-  );
+  const unread = useUnreadCount();
   const leadsTo = (name) => ({
     label: name,
     color: colors.onHeader,
