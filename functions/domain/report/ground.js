@@ -12,7 +12,13 @@ import {
   simplifyPaths,
 } from 'clipper2-ts';
 import { planeAt, regionAreaHa, UNITS_PER_M } from '../geometry/plane.js';
-import { positionOf, simplifyStretch, workedLegsOf } from '../trail/piece.js';
+import {
+  inDrivenOrder,
+  positionOf,
+  simplifyStretch,
+  stretchesOf,
+  workedLegsOf,
+} from '../trail/piece.js';
 import { ribbonsAlong } from '../trail/ribbons.js';
 
 const TRAIL_TOLERANCE_M = 0.1;
@@ -34,22 +40,28 @@ function compact(region, detail = FINEST_DETAIL) {
   return vertices > MOST_VERTICES ? compact(rings, 2 * detail) : rings;
 }
 
-/** The ground of a field that was `covered`, `doubled` and `missed`, each `{ areaHa, polygons }`. */
-export function measureGround({ stretches, boundary, widthM }) {
+/** The ground that a run `covered`, `doubled` and `missed`, each `{ areaHa, polygons }`. */
+export function measureGround(boundary, run, earlierRuns) {
   const plane = planeAt(boundary[0][0][0]);
   const field = plane.toRegion(boundary);
   const bounds = getBoundsPaths(field);
-  const ribbons = stretches
-    .flatMap((stretch) => workedLegsOf(simplifyStretch(stretch, TRAIL_TOLERANCE_M)))
-    .flatMap((leg) => ribbonsAlong(plane.toPath(leg.map(positionOf)), widthM * UNITS_PER_M))
-    .map((ring) => ring.map(rounded))
-    .filter((ring) => Rect64Utils.intersects(getBounds(ring), bounds));
+  const ribbonsOf = ({ points, widthM }) =>
+    stretchesOf(inDrivenOrder(points))
+      .flatMap((stretch) => workedLegsOf(simplifyStretch(stretch, TRAIL_TOLERANCE_M)))
+      .flatMap((leg) => ribbonsAlong(plane.toPath(leg.map(positionOf)), widthM * UNITS_PER_M))
+      .map((ring) => ring.map(rounded))
+      .filter((ring) => Rect64Utils.intersects(getBounds(ring), bounds));
 
+  const ribbons = ribbonsOf(run);
   const covered = intersect(ribbons, field, FillRule.Positive);
   // The field wound backwards takes one layer off, which leaves what lies under two or more.
   const oneLayerOff = field.map((ring) => [...ring].reverse());
   const doubled = intersect(ribbons.concat(oneLayerOff), field, FillRule.Positive);
-  const missed = difference(field, covered, FillRule.NonZero);
+  const missed = difference(
+    field,
+    covered.concat(earlierRuns.flatMap(ribbonsOf)),
+    FillRule.Positive,
+  );
 
   const measured = (region, drawn) => ({
     areaHa: regionAreaHa(region),

@@ -1,4 +1,4 @@
-import { follows, inDrivenOrder, outlineOf, PIECE_POINTS, stretchesOf } from '../trail/piece.js';
+import { follows, inDrivenOrder, outlineOf, PIECE_POINTS } from '../trail/piece.js';
 import { measureGround } from './ground.js';
 import { encodePolygons } from './polygonCodec.js';
 
@@ -29,12 +29,12 @@ const outlinesOf = (points) =>
 
 /**
  * What a run did, measured from its points (in any order, maybe repeated). `map` holds the three
- * kinds of ground as encoded polygons, and the outlines that replay the run.
+ * kinds of ground as encoded polygons, and the outlines that replay the run. Ground that the
+ * `earlierRuns` (each `{ points, widthM }`) worked was not missed.
  */
-export function workReport({ points, boundary, widthM }) {
+export function workReport({ points, boundary, widthM, earlierRuns = [] }) {
   const driven = inDrivenOrder(points);
-  const stretches = stretchesOf(driven);
-  const { covered, doubled, missed } = measureGround({ stretches, boundary, widthM });
+  const { covered, doubled, missed } = measureGround(boundary, { points, widthM }, earlierRuns);
   const { workingMs, pausedMs } = timesOf(driven);
   return {
     summary: {

@@ -4,19 +4,9 @@ import { Text, useTheme } from 'react-native-paper';
 import { Path, Svg } from 'react-native-svg';
 import { metresPerDp, toScreen } from '../../components/map/view.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { scaleFor } from './scale.js';
 
-const LONGEST_BAR_DP = 90;
-
-/** The longest round distance in the user's units that fits the bar. */
-function useScale(view) {
-  const { distance, longDistance } = useFormat();
-  const mostM = LONGEST_BAR_DP * metresPerDp(view);
-  const measure = mostM >= longDistance.fromInput('1') ? longDistance : distance;
-  const most = mostM / measure.fromInput('1');
-  const power = 10 ** Math.floor(Math.log10(most));
-  const count = power * [5, 2, 1].find((step) => step * power <= most);
-  return { dp: (LONGEST_BAR_DP * count) / most, label: `${count} ${measure.unit}` };
-}
+const useScale = (view) => scaleFor(metresPerDp(view), useFormat());
 
 /** Squares on the ground, each as wide as the scale bar is long. */
 export function ScaleGrid({ view }) {

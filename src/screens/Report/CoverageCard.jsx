@@ -31,7 +31,7 @@ export default function CoverageCard({ summary, continued, children }) {
         <View style={styles.row}>
           <View style={[styles.swatch, styles.short, { backgroundColor: map.earlierSwath }]} />
           <MutedText variant="bodySmall" style={styles.cell}>
-            Worked in an earlier run. The figures count this run alone.
+            Worked in an earlier run
           </MutedText>
         </View>
       ) : null}

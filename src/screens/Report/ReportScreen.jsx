@@ -1,3 +1,4 @@
+import { canContinue } from '@swathline/domain/missionStates.js';
 import { useState } from 'react';
 import DeleteMissionDialog from '../../components/DeleteMissionDialog.jsx';
 import ErrorState from '../../components/ErrorState.jsx';
@@ -6,7 +7,7 @@ import RecordGate from '../../components/RecordGate.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useMission } from '../../hooks/useMachine.js';
 import { useCanControl } from '../../hooks/useRole.js';
-import NextRunButtons from './NextRunButtons.jsx';
+import NextRunButton from './NextRunButton.jsx';
 import { useReport } from './useReport.js';
 import WorkReport from './WorkReport.jsx';
 
@@ -31,13 +32,10 @@ export default function ReportScreen({ navigation, route }) {
 
   if (!mission) return <RecordGate kind="mission" id={missionId} />;
 
+  const nextRun = <NextRunButton large mission={mission} remaining={canContinue(mission.state)} />;
   return (
-    <Screen scroll={false} footer={canControl ? <NextRunButtons mission={mission} /> : null}>
-      <ReportLoader
-        key={missionId}
-        mission={mission}
-        onDelete={canControl ? () => setDeleting(mission) : null}
-      />
+    <Screen scroll={false} footer={canControl ? nextRun : null}>
+      <ReportLoader key={missionId} mission={mission} onDelete={() => setDeleting(mission)} />
       <DeleteMissionDialog mission={deleting} onClose={closeDialog} />
     </Screen>
   );

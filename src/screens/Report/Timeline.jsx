@@ -13,12 +13,8 @@ import { formatMoment } from '../../utils/format.js';
 const ROWS = {
   command({ command, by, status, reason }) {
     const { label, tone } = COMMAND_STATUS_LABELS[status];
-    return {
-      icon: COMMAND_LABELS[command].icon,
-      tone,
-      label: `${COMMAND_LABELS[command].label} by ${by}`,
-      detail: reason && reason !== label ? `${label}: ${reason}` : label,
-    };
+    const result = reason && reason !== label ? `${label}: ${reason}` : label;
+    return { ...COMMAND_LABELS[command], tone, detail: `By ${by}\n${result}` };
   },
   alert: ({ type, severity, text, count }) => ({
     icon: ALERT_TYPE_LABELS[type].icon,

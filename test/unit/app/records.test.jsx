@@ -80,7 +80,7 @@ describe('the work report', () => {
     ]) {
       expect(screen.getByLabelText(figure)).toBeOnTheScreen();
     }
-    for (const line of ['Obstacle, 2 times', 'Resume by Day operator', 'Rejected: No RTK fix']) {
+    for (const line of ['Obstacle, 2 times', 'Resume', 'By Day operator Rejected: No RTK fix']) {
       expect(screen.getByText(line)).toBeOnTheScreen();
     }
   });

@@ -11,6 +11,8 @@ import {
   toScreen,
   zoomed,
 } from '../../../src/components/map/view.js';
+import { scaleFor } from '../../../src/platform/browser/scale.js';
+import { measuresIn } from '../../../src/utils/units.js';
 import { at } from './drives.js';
 import { assertNear } from './measures.js';
 
@@ -21,6 +23,13 @@ test('a fitted field fills the map up to its margins, at a scale true to half a 
   assertNear(toScreen(VIEW, at([0, 0])).x, 10, 0.01);
   assertNear(toScreen(VIEW, at([2400, 2400])).x, 310, 0.01);
   assertNear(metresPerDp(VIEW), 8, 0.04);
+});
+
+test("the scale bar shows a round distance in the user's units", () => {
+  assert.deepEqual(scaleFor(2, measuresIn('metric')), { dp: 50, label: '100 m' });
+  assert.deepEqual(scaleFor(50, measuresIn('metric')), { dp: 40, label: '2 km' });
+  assert.equal(scaleFor(2, measuresIn('imperial')).label, '500 ft');
+  assert.equal(scaleFor(20, measuresIn('imperial')).label, '1 mi');
 });
 
 test('the ground stays under the finger while the map is dragged or zoomed', () => {

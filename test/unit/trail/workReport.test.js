@@ -31,6 +31,12 @@ test('ground worked twice counts once, and shows as doubled beside what was miss
   }
 });
 
+test('ground that an earlier run worked is not missed by the run that continues it', () => {
+  const { summary } = reportOn(across(5), { earlierRuns: [{ points: across(50), widthM: 20 }] });
+  assertNear(summary.netAreaHa, 0.1, 0.0001);
+  assertNear(summary.missedHa, 0.7, 0.0001);
+});
+
 test('a pass that crosses itself doubles the crossing but not its corners', () => {
   // prettier-ignore
   const loop = [[10, 30], [70, 30], [70, 70], [40, 70], [40, 10]];
