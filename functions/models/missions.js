@@ -22,6 +22,8 @@ export function createDraft(tx, farm, id, fields) {
     state: 'draft',
     hash: null,
     savedBy: null,
+    // Whether the settings are an operator's own, which no import may overwrite.
+    configured: false,
     areaDoneHa: 0,
     energyUsedPct: null,
     startedAt: null,

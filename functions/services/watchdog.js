@@ -12,7 +12,7 @@ import { transact } from '../models/transaction.js';
 const WATCH_MS = 70_000;
 
 /** Raises the alert if it is due. Gives the time to look again, or null if there is no need. */
-function check(farm, machineId) {
+export function checkForSilence(farm, machineId) {
   return transact(async (tx) => {
     const [machine, live] = await tx.read(farm.machine(machineId), farm.live(machineId));
     if (!isActive(machine?.run?.state)) return null;
@@ -38,7 +38,7 @@ function check(farm, machineId) {
 export async function watchForSilence() {
   const until = Date.now() + WATCH_MS;
   const watchOne = async ({ orgId, id }) => {
-    const again = await check(farmAt(orgId), id);
+    const again = await checkForSilence(farmAt(orgId), id);
     if (again === null || again > until) return;
     await sleep(Math.max(0, again - Date.now()));
     await watchOne({ orgId, id });

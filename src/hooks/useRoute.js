@@ -2,8 +2,8 @@ import { useEffect, useReducer, useState } from 'react';
 import { useActions, useAppState } from './useApp.js';
 
 /**
- * A mission's `{ boundary, route, guidance }`. While a changed route loads, the one before it stays,
- * and a load that failed is tried again when the phone is back online.
+ * A mission's `{ boundary, route, guidance }`. While a changed route loads, the one before it stays
+ * as `stale`, and a load that failed is tried again when the phone is back online.
  */
 export function useMissionRoute(mission) {
   const { id, geometryId } = mission ?? {};
@@ -16,7 +16,7 @@ export function useMissionRoute(mission) {
     if (!id) return undefined;
     let wanted = true;
     loadRoute({ id, geometryId }).then(
-      (geometry) => wanted && setLoaded({ id, geometry }),
+      (geometry) => wanted && setLoaded({ id, geometryId, geometry }),
       (error) => wanted && setLoaded({ id, attempt, error }),
     );
     return () => {
@@ -28,6 +28,7 @@ export function useMissionRoute(mission) {
   return {
     geometry: own?.geometry ?? null,
     error: own?.attempt === attempt ? own.error : null,
+    stale: own?.geometryId !== geometryId,
     retry,
   };
 }

@@ -14,8 +14,9 @@ const RETRY_MS = [0, 500, 1000, 2000, 3000];
  * - `onTime(serverTime)` hears every time that the server sends
  * - `onOpened(events)` gets an opening state, and `onEvent(event)` each change after it
  * - `onLost()` means that there is no stream and none could be opened
+ * - `onCrash(error)` hears of a stream that ended through no fault of the network or the server
  */
-export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost }) {
+export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCrash }) {
   const streams = new Set();
   let current = null;
   let failures = 0;
@@ -79,8 +80,8 @@ export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost }) {
         if (!streams.has(stream)) break;
         take(stream, decode(message));
       }
-    } catch {
-      // However a stream ends, the remedy is the same.
+    } catch (error) {
+      if (error.name !== 'FirebaseError') onCrash(error);
     }
     lose(stream, { silent: false });
   }

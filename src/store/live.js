@@ -2,8 +2,7 @@ import { accessFromClaims, hasRole } from '@swathline/domain/access.js';
 import { unanswered } from '../services/failure.js';
 import { keepLiveStream } from '../services/liveStream.js';
 import { NO_FARM } from './state.js';
-
-const RETRY_MS = 3000;
+import { RETRY_MS } from './waits.js';
 
 /** Feeds the live stream into the other parts of the store. */
 export function createLive(core, { fleet, records, trails, alerts, saved }) {
@@ -48,18 +47,21 @@ export function createLive(core, { fleet, records, trails, alerts, saved }) {
   }
 
   function onOpened([{ hello }, ...events]) {
+    const { fleet: machineIds, complete } = events.at(-1);
+    const { scope } = get();
     takeHello(hello);
     alerts.announceFrom(hello.serverTime);
     const moves = events.filter(({ machine }) => machine);
     events.filter(({ kind }) => kind).forEach(onEvent);
     fleet.replace(
-      events.at(-1).fleet,
+      machineIds,
       moves.map(({ machine }) => machine),
     );
     moves.forEach(trails.take);
 
-    if (hello.member && !(hello.complete && get().syncedAt)) records.catchUp(hello.serverTime);
-    else set({ syncedAt: hello.serverTime, historyLoaded: true });
+    // New access starts from nothing, whatever the stream was told that this phone had.
+    const startsOver = hello.member && scope !== get().scope;
+    records.streamOpened(hello.serverTime, complete && !startsOver);
     set({ loaded: true, updatedAt: time.now() });
     setLink('live');
     saved.save();
@@ -76,8 +78,9 @@ export function createLive(core, { fleet, records, trails, alerts, saved }) {
     /** Keeps the store live until the returned function is called. */
     connect() {
       stream = keepLiveStream({
-        open: (signal) => services.api.openLiveStream({ syncedAt: get().syncedAt }, signal),
+        open: (signal) => services.api.openLiveStream({ syncedAt: records.wantedSince() }, signal),
         onLost: () => setLink('offline'),
+        onCrash: services.crashReports.notify,
         onTime,
         onOpened,
         onEvent,

@@ -1,10 +1,9 @@
 import { ALERT_KEPT_MS } from '@swathline/domain/alerts.js';
 import { RECORD_KINDS, SYNC_OVERLAP_MS } from '@swathline/domain/records.js';
+import { LONG_TIMEOUT_MS, RETRY_MS } from './waits.js';
 
 /** The id of the read mark that stands for every alert up to its time. */
 export const ALL_ALERTS = 'all';
-
-const RETRY_MS = 3000;
 
 export function withReads(readMarks) {
   const marks = Object.fromEntries(Object.values(readMarks).map(({ id, seenAt }) => [id, seenAt]));
@@ -48,7 +47,8 @@ export function createRecords({ get, set, setIn, call, onReset, services, time }
 
   async function fetchChanges(kind, since, cursors) {
     while (cursors[kind] !== null) {
-      const page = await call('listChanges', { kind, since, cursor: cursors[kind] });
+      const request = { kind, since, cursor: cursors[kind] };
+      const page = await call('listChanges', request, LONG_TIMEOUT_MS);
       take(kind, page.records);
       cursors[kind] = page.cursor;
     }
@@ -56,8 +56,8 @@ export function createRecords({ get, set, setIn, call, onReset, services, time }
 
   /** Fetches what changed before a stream that opened at `openedAt`, resuming if the link fails. */
   function catchUp(openedAt) {
-    if (catchingUp) return;
-    const run = { cursors: {} };
+    clearTimeout(catchingUp?.retry);
+    const run = { openedAt, cursors: {} };
     const since = get().syncedAt - SYNC_OVERLAP_MS;
     const attempt = async () => {
       const results = await Promise.allSettled(
@@ -75,5 +75,13 @@ export function createRecords({ get, set, setIn, call, onReset, services, time }
     attempt();
   }
 
-  return { take, catchUp };
+  return {
+    take,
+    /** The time from which a new stream must bring changes. Pages under way bring the rest. */
+    wantedSince: () => catchingUp?.openedAt ?? get().syncedAt,
+    streamOpened(openedAt, complete) {
+      if (!complete) catchUp(openedAt);
+      else if (!catchingUp) set({ syncedAt: openedAt, historyLoaded: true });
+    },
+  };
 }

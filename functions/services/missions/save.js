@@ -48,7 +48,8 @@ export function saveConfig({ farm, member, name }, request) {
     const hash = shortHash(planText({ id, config }, geometry));
     offerPlan(tx, farm, mailbox, id, hash);
     const routeBlob = writeBlob(tx, farm, id, geometry.pathGeoJson, mission.routeBlob);
-    const saved = { state: 'ready', config, routeBlob, passes, totalAreaHa, hash, savedBy: name };
+    const plan = { config, routeBlob, passes, totalAreaHa, hash };
+    const saved = { ...plan, state: 'ready', configured: true, savedBy: name };
     return missionView(changeMission(tx, farm, mission, saved));
   });
 }

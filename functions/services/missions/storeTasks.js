@@ -45,7 +45,8 @@ export function storeTasks(farm, machineId, items, { source, room }) {
         !whyNotEditable(before, machine)
       ) {
         const unsaved = { state: 'draft', hash: null, savedBy: null };
-        const fields = { ...plannedFields(tx, farm, item, before), ...unsaved };
+        const opening = before.configured ? {} : openingFields(item);
+        const fields = { ...opening, ...plannedFields(tx, farm, item, before), ...unsaved };
         offerPlan(tx, farm, mailbox, item.id, null);
         outcome.updated.push(changeMission(tx, farm, before, fields));
       }

@@ -5,7 +5,7 @@ import { changedSince, newestSince } from '../../models/queries.js';
 import { alertView, implementView, missionView, readMarkView } from '../../models/views.js';
 
 // A small first page fills the screen soon; the rest follows in large ones.
-const PAGE = { first: 200, later: 2000 };
+const PAGE = { first: 200, later: 1000 };
 
 const VIEWS = {
   missions: missionView,

@@ -9,8 +9,8 @@ import { holdLease, leaseMs } from '../lease.js';
 import { watchFleet } from './fleet.js';
 import { watchChanges } from './records.js';
 
-// Older changes are fetched in pages, which keeps a stream's opening small.
-const LOOK_BACK_MS = 15 * 60_000;
+// More than this is fetched in pages, so that on a slow link no backlog keeps the machines waiting.
+const OPENING = { lookBackMs: 15 * 60_000, records: 50 };
 // Cloud Functions cuts a streamed response at 10 MB.
 const MAX_BYTES = 7_000_000;
 const FRAMING_BYTES = 20;
@@ -18,23 +18,29 @@ const FRAMING_BYTES = 20;
 const accessOf = (token, member) =>
   token.email_verified && isCurrentMember(member, Date.now()) ? memberView(member) : null;
 
-/** Sends the farm's opening state, closed by the ids of its fleet, and then its changes. */
-function watchFarm(caller, since, { send, keep, fail }) {
+/**
+ * Sends the farm's opening state and then its changes. The opening closes with the fleet's ids, and
+ * says whether it was `complete`: whether it held every record changed since `syncedAt`.
+ */
+function watchFarm(caller, syncedAt, { send, keep, fail }) {
   const opening = new Set([...RECORD_KINDS, 'fleet']);
+  let complete = syncedAt > Date.now() - OPENING.lookBackMs;
   let fleet;
-  const opened = (part) => opening.delete(part) && !opening.size && send({ fleet });
+  const since = (complete ? syncedAt : Date.now()) - SYNC_OVERLAP_MS;
+  const opened = (part) => opening.delete(part) && !opening.size && send({ fleet, complete });
 
   for (const kind of RECORD_KINDS) {
     const onRecords = (records) => {
-      if (records.length) send({ kind, records });
+      if (opening.has(kind) && records.length > OPENING.records) complete = false;
+      else if (records.length) send({ kind, records });
       opened(kind);
     };
     keep(watchChanges(caller, kind, since, onRecords, fail));
   }
   const onFleet = (ids) => {
     fleet = ids;
-    opening.add('fleet');
-    opened('fleet');
+    if (opening.size) opened('fleet');
+    else send({ fleet });
   };
   keep(watchFleet(caller, { send, onFleet, fail }));
 }
@@ -61,13 +67,10 @@ export async function streamToApp(token, { syncedAt }, { sendChunk, signal }) {
       if (bytes > MAX_BYTES) end();
     };
 
-    const serverTime = Date.now();
-    const complete = syncedAt > serverTime - LOOK_BACK_MS;
     send({
       hello: {
-        serverTime,
+        serverTime: Date.now(),
         leaseMs: leaseMs(),
-        complete,
         member,
         displayName: profile?.displayName ?? null,
         farm: about && { name: about.name, plannerConnected: about.plannerConnected },
@@ -76,9 +79,8 @@ export async function streamToApp(token, { syncedAt }, { sendChunk, signal }) {
 
     const onMember = (latest) => !isDeepStrictEqual(accessOf(token, latest), member) && end();
     keep(watch(memberDoc(token.uid), onMember, fail));
-    const since = (complete ? syncedAt : serverTime) - SYNC_OVERLAP_MS;
-    if (member) watchFarm({ farm, member }, since, { send, keep, fail });
-    else send({ fleet: [] });
+    if (member) watchFarm({ farm, member }, syncedAt, { send, keep, fail });
+    else send({ fleet: [], complete: true });
 
     return () => (member && !isCurrentMember(member, Date.now()) ? end() : send(Date.now()));
   });

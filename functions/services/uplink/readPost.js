@@ -108,7 +108,11 @@ export function readPost(post) {
   const dropped = [];
   const keep = (list) => (item, index) => {
     try {
-      return [ITEMS[list].required().validateSync(item, { stripUnknown: true })];
+      return [
+        ITEMS[list]
+          .required('an item must be an object')
+          .validateSync(item, { stripUnknown: true }),
+      ];
     } catch (error) {
       dropped.push({ list, index, reason: sentenceOf(error) });
       return [];
