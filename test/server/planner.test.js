@@ -1,8 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
-import { promisify } from 'node:util';
 import { planRoute } from '@swathline/domain/planning/planRoute.js';
 import { makeFarm } from '../emulator/farm.js';
 import { plotTask } from '../emulator/plots.js';
@@ -21,6 +18,7 @@ import {
   withRoute,
   zipOf,
 } from '../unit/tasks/samples.js';
+import { curlExamples } from './pageExamples.js';
 
 /** A farm with one machine, which has a stand-in behind it only if it must `drive`. */
 async function setUp(t, { drive = false } = {}) {
@@ -164,7 +162,7 @@ describe('Import', { concurrency: 3 }, () => {
     const preview = planRoute({ ...(await geometryOf(draft)), routeBy: draft.routeBy }, config);
     const { passes, totalAreaHa } = await saveMission(machine, draft, config);
     const [{ route }] = machine.plans.values();
-    assert.deepEqual({ route: route.coordinates ?? route, passes, totalAreaHa }, preview);
+    assert.deepEqual({ route: route.coordinates, passes, totalAreaHa }, preview);
   });
 });
 
@@ -210,20 +208,14 @@ test('a webhook with a wrong signature, an old or future time or no task list ch
 test("the protocol page's examples run as written", async (t) => {
   const { planner, machine, orgId, listed } = await setUp(t);
   planner.entries.push(plotTask());
-  const page = await readFile(new URL('../../docs/planner-protocol.md', import.meta.url), 'utf8');
   const env = {
-    PATH: process.env.PATH,
-    BASE: process.env.FUNCTIONS_URL,
     FARM: orgId,
     MACHINE: machine.id,
     PLANNER_URL: planner.url,
     PLANNER_KEY: planner.key,
   };
   const [list, sent] = await Promise.all(
-    [...page.matchAll(/```sh\n(.*?)```/gs)].map(async ([, script]) => {
-      const { stdout } = await promisify(execFile)('sh', ['-ec', script], { env });
-      return JSON.parse(stdout);
-    }),
+    curlExamples('planner-protocol.md').map((run) => run(env).then(JSON.parse)),
   );
   assert.deepEqual([list.v, list.tasks.length, list.cursor], [1, 1, null]);
   assert.deepEqual(sent, { created: 1, updated: 0, known: 0, skipped: [] });

@@ -32,7 +32,7 @@ export function chooseGuidance(patterns, boundary) {
     );
   } else if (patterns.length > 1) {
     notes.push(
-      `Of ${patterns.length} patterns, passes follow the first straight ${titleOf(chosen)}. The others, including any curved or pivot pattern, are not followed.`,
+      `Passes follow the straight ${titleOf(chosen)}. The task's other patterns, curved or not, are not followed.`,
     );
   }
   return { guidance: chosen ? [chosen.line[0], chosen.line.at(-1)] : null, notes };

@@ -6,24 +6,13 @@ import ButtonRow from '../../components/ButtonRow.jsx';
 import Notice from '../../components/Notice.jsx';
 import { useAppState } from '../../hooks/useApp.js';
 
-const FIELD_NAMES = { widthM: 'width', speedKmh: 'speed', startMode: 'start point' };
-
-/** The field at fault may be scrolled out of sight, so the footer names it. */
-function whatToCheck({ errors, submitCount }, plan) {
-  const faults = Object.keys(FIELD_NAMES).filter((name) => submitCount > 0 && errors[name]);
-  const names = (plan.problem ? ['widthM'] : faults).map((name) => FIELD_NAMES[name]);
-  return names.length > 0 ? `Check the ${names.join(' and the ')}.` : null;
-}
-
-export default function ConfigureFooter({ mission, machine, plan }) {
+export default function ConfigureFooter({ mission, machine, unplannable }) {
   const navigation = useNavigation();
-  const form = useFormikContext();
   const online = useAppState((state) => state.link === 'live');
   const [starting, setStarting] = useState(false);
-  const { dirty, status, isSubmitting, submitForm } = form;
+  const { dirty, status, isSubmitting, submitForm } = useFormikContext();
   const unsaved = dirty || mission.state === 'draft';
-  const blocked = !online || isSubmitting || Boolean(plan.problem);
-  const fault = whatToCheck(form, plan) ?? status;
+  const blocked = !online || isSubmitting || unplannable;
 
   async function start() {
     setStarting(true);
@@ -37,7 +26,7 @@ export default function ConfigureFooter({ mission, machine, plan }) {
 
   return (
     <>
-      {fault ? <Notice tone="fault" message={fault} /> : null}
+      {status ? <Notice tone="fault" title="Not saved" message={status} /> : null}
       {dirty && !online ? <Notice message="Not saved yet. Reconnect to save." /> : null}
       <ButtonRow>
         <ActionButton

@@ -10,7 +10,7 @@ const START_HINTS = {
   chosen: 'Tap the map again to move the point.',
 };
 
-export default function DrivingFields({ laysPasses }) {
+export default function DrivingFields({ ref, laysPasses }) {
   const { values, errors, setValues, setFieldValue, isSubmitting } = useFormikContext();
   const turning = laysPasses ? 'Loops on the headland, then works it' : 'Loops on the headland';
 
@@ -20,7 +20,7 @@ export default function DrivingFields({ laysPasses }) {
   }
 
   return (
-    <Card>
+    <Card ref={ref}>
       <FieldFrame label="Start point" hint={START_HINTS[values.startMode]} error={errors.startMode}>
         <FilterChips
           label="Start point"

@@ -12,7 +12,7 @@ import { formatDuration } from '../../utils/format.js';
 import { NO_VALUE } from '../../utils/units.js';
 
 const MAKERS = {
-  app: { label: 'Passes made by the app', tone: 'warning', icon: 'phone-portrait' },
+  app: { label: 'Made by the app', tone: 'warning', icon: 'phone-portrait' },
   planner: { label: "Planner's route", tone: 'info', icon: 'cloud-done' },
   remainder: { label: 'Remaining route', tone: 'info', icon: 'play-forward' },
 };
@@ -28,16 +28,18 @@ export default function PlanPreview({ mission, boundary, plan, config, onChooseS
 
   return (
     <View style={styles.preview}>
-      <StatusBadge {...MAKERS[mission.routeBy]} style={styles.maker} />
-      <FieldMap
-        boundary={boundary}
-        route={route}
-        widthM={widthM}
-        earlierTrails={earlierTrails}
-        startPoint={startLat === null ? undefined : [startLon, startLat]}
-        onPressPosition={onChooseStart}
-        style={styles.map}
-      />
+      <View style={styles.map}>
+        <FieldMap
+          boundary={boundary}
+          route={route}
+          widthM={widthM}
+          earlierTrails={earlierTrails}
+          startPoint={startLat === null ? undefined : [startLon, startLat]}
+          onPressPosition={onChooseStart}
+          style={styles.map}
+        />
+        <StatusBadge {...MAKERS[mission.routeBy]} style={styles.maker} />
+      </View>
       <View
         aria-busy={pending}
         style={[
@@ -61,7 +63,7 @@ export default function PlanPreview({ mission, boundary, plan, config, onChooseS
 const styles = StyleSheet.create({
   preview: { flex: 1, overflow: 'hidden' },
   map: { flex: 1 },
-  maker: { position: 'absolute', top: 8, left: 8, zIndex: 1, pointerEvents: 'none' },
+  maker: { position: 'absolute', right: 8, bottom: 4, pointerEvents: 'none' },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,8 +27,9 @@ export default function SliderField({ name, label, measure, range, step, hint, p
   }
 
   return (
-    <View>
-      <FieldFrame hint={hint} error={(touched && error) || problem}>
+    // What comes and goes during a drag lies below the slider, which so stays under the thumb.
+    <FieldFrame hint={hint} error={problem}>
+      <FieldFrame error={touched && error}>
         <View style={styles.row}>
           <Text variant="labelMedium" style={styles.label}>
             {label}
@@ -61,7 +62,7 @@ export default function SliderField({ name, label, measure, range, step, hint, p
         disabled={isSubmitting}
         onChange={(stop) => enter(String(clamp(Number(stop.toFixed(2)))))}
       />
-    </View>
+    </FieldFrame>
   );
 }
 

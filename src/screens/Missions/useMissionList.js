@@ -2,15 +2,14 @@ import { isActive, isEnded, MISSION_FILTERS } from '@swathline/domain/missionSta
 import { useMemo } from 'react';
 import { useAppState } from '../../hooks/useApp.js';
 
-const names = new Intl.Collator(undefined, { numeric: true });
-
 function rankOf({ state }) {
   if (isActive(state)) return 0;
   if (isEnded(state)) return 3;
   return state === 'ready' ? 1 : 2;
 }
 
-const timeOf = ({ endedAt, createdAt }) => endedAt ?? createdAt;
+// The drafts of one import share a minute, and so fall in order of name.
+const timeOf = ({ endedAt, createdAt }) => endedAt ?? Math.floor(createdAt / 60_000);
 
 /** A machine's missions under a filter: under way, ready, drafts, then ended, each newest first. */
 export function useMissionList(machineId, filter) {
@@ -20,7 +19,7 @@ export function useMissionList(machineId, filter) {
       Object.values(missions)
         .filter((one) => one.machineId === machineId && MISSION_FILTERS[filter].includes(one.state))
         .sort(
-          (a, b) => rankOf(a) - rankOf(b) || timeOf(b) - timeOf(a) || names.compare(a.name, b.name),
+          (a, b) => rankOf(a) - rankOf(b) || timeOf(b) - timeOf(a) || (a.name < b.name ? -1 : 1),
         ),
     [missions, machineId, filter],
   );

@@ -9,7 +9,7 @@ import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { AppContext, useAppState } from '../../hooks/useApp.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import UnsavedGuard from '../Configure/UnsavedGuard.jsx';
+import UnsavedGuard from '../../components/UnsavedGuard.jsx';
 import EndDateChoice from './EndDateChoice.jsx';
 import InvitationNotice from './InvitationNotice.jsx';
 import MachineChoice from './MachineChoice.jsx';

@@ -172,7 +172,7 @@ describe('Mission configure', () => {
     await show({
       mission: { routeBy: 'app', plannedWidthM: null, config: { headlandTurns: false } },
     });
-    expect(screen.getByText('Passes made by the app')).toBeOnTheScreen();
+    expect(screen.getByText('Made by the app')).toBeOnTheScreen();
     await fire(input('width slider'), 'valueChange', 10);
     expect(input('width')).toHaveDisplayValue('10');
     expect(await screen.findByLabelText('Passes: 11', {}, { timeout: 20_000 })).toBeOnTheScreen();
@@ -193,7 +193,7 @@ describe('Mission configure', () => {
     const config = { widthM: null, implementId: null };
     const { saved } = await show({ implements: [], mission: { state: 'draft', config } });
     await tap('Start');
-    expect(screen.getByText('Check the width.')).toBeOnTheScreen();
+    expect(screen.getByText('Width must be between 0.5 m and 40 m')).toBeOnTheScreen();
     await type('width', '6');
     await tap('Save');
     expect(saved()).toMatchObject({ widthM: 6, implementId: null });

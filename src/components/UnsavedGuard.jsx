@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
+import ConfirmDialog from './ConfirmDialog.jsx';
 
 const askFirst = (event) => event.preventDefault();
 
@@ -20,7 +20,7 @@ export default function UnsavedGuard({ unsaved }) {
   return (
     <ConfirmDialog
       title="Discard your changes?"
-      message="The mission keeps the settings that it had before."
+      message="They have not been saved."
       cancelLabel="Keep editing"
       confirm={{ kind: 'danger', label: 'Discard', onPress: () => navigation.dispatch(leaving) }}
       onCancel={() => setLeaving(null)}

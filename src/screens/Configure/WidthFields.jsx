@@ -1,4 +1,4 @@
-import { SPEED_KMH, WIDTH_M } from '@swathline/domain/missionConfig.js';
+import { WIDTH_M } from '@swathline/domain/missionConfig.js';
 import { useFormikContext } from 'formik';
 import Card from '../../components/Card.jsx';
 import PickerField from '../../components/PickerField.jsx';
@@ -40,12 +40,12 @@ function ImplementPicker() {
   );
 }
 
-export default function WorkFields({ plannedWidthM, widthProblem }) {
+export default function WidthFields({ ref, plannedWidthM, widthProblem }) {
   const { values, errors } = useFormikContext();
   const format = useFormat();
   const unset = values.widthM === null;
   return (
-    <Card>
+    <Card ref={ref}>
       <ImplementPicker />
       <SliderField
         name="widthM"
@@ -59,13 +59,6 @@ export default function WorkFields({ plannedWidthM, widthProblem }) {
       {unset || errors.widthM ? null : (
         <WidthNotice plannedWidthM={plannedWidthM} widthM={values.widthM} />
       )}
-      <SliderField
-        name="speedKmh"
-        label="Working speed"
-        measure={format.speed}
-        range={SPEED_KMH}
-        step={0.1}
-      />
     </Card>
   );
 }
