@@ -1,0 +1,72 @@
+import { isDeepStrictEqual } from 'node:util';
+import { readOutline } from '@swathline/domain/trail/piece.js';
+import { list, read } from '../../functions/models/database.js';
+import { farmAt } from '../../functions/models/paths.js';
+import { storedPoints } from '../emulator/storedPoints.js';
+
+const numberOf = ({ boot, seq }) => `${boot}/${seq}`;
+
+/** An outline keeps only the corners of each stretch, which stand for all the points between. */
+const numbersDrawn = ({ pieces, open }) => [
+  ...pieces
+    .flatMap(({ outline }) => readOutline(outline))
+    .flatMap((stretch) => {
+      const { boot, seq } = stretch[0];
+      const length = stretch.at(-1).seq - seq + 1;
+      return Array.from({ length }, (_, step) => numberOf({ boot, seq: seq + step }));
+    }),
+  ...open.map(numberOf),
+];
+
+/** Names the first thing in which a party's picture differs from the machine's own, or null. */
+function difference(scene, owedPoints, { machine, missions, alerts, numbersOf }) {
+  const { machine: truth, facts } = scene;
+  if (machine.currentMissionId !== (truth.underWay ? truth.mission.id : null)) {
+    return 'the current mission';
+  }
+  if (machine.stopCount !== truth.stopCount) return 'the stop count';
+  if (machine.estopLatched !== truth.estopLatched) return 'the latch';
+
+  for (const { id, state } of missions) {
+    if (state !== (facts.mission.findLast((fact) => fact.id === id)?.state ?? 'ready')) {
+      return "a mission's state";
+    }
+    const numbers = numbersOf(id);
+    const held = new Set(numbers);
+    if (held.size < numbers.length) return 'a doubled point';
+    if (owedPoints.some((point) => point.missionId === id && !held.has(numberOf(point)))) {
+      return 'a lost point';
+    }
+  }
+
+  const raised = facts.event.map(({ text }) => text).sort();
+  const listed = alerts.flatMap(({ text, count }) => Array(count).fill(text));
+  const ofKit = listed.filter((text) => raised.includes(text)).sort();
+  return isDeepStrictEqual(ofKit, raised) ? null : 'a lost or doubled alert';
+}
+
+export function phoneDifference(scene, owedPoints, { phone }) {
+  const { machines, missions, alerts, trails } = phone.state();
+  return difference(scene, owedPoints, {
+    machine: machines[scene.machine.id],
+    missions: Object.values(missions),
+    alerts: Object.values(alerts),
+    numbersOf: (id) => (trails[id] ? numbersDrawn(trails[id]) : []),
+  });
+}
+
+export async function serverDifference(scene, owedPoints) {
+  const farm = farmAt(scene.farm.orgId);
+  const [missions, alerts] = await Promise.all([list(farm.missions), list(farm.alerts)]);
+  const numbers = {};
+  for (const mission of missions) {
+    numbers[mission.id] = (await storedPoints(farm.id, mission)).map(numberOf);
+  }
+  const [machine, live] = await read(farm.machine(scene.machine.id), farm.live(scene.machine.id));
+  return difference(scene, owedPoints, {
+    machine: { ...machine, ...live },
+    missions,
+    alerts,
+    numbersOf: (id) => numbers[id],
+  });
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+import { connectBackend } from '../../src/services/backend.js';
+import { createAppStore } from '../../src/store/index.js';
+import { makeDevice } from '../standins/device.js';
+import { until } from './until.js';
+
+/**
+ * The app's real services and store with no screens, signed in and live. `base` is where it finds
+ * the functions. Handing in the `device` of an earlier phone is opening the app on it again.
+ */
+export async function openPhone(login, { base = process.env.FUNCTIONS_URL, device } = {}) {
+  const { GCLOUD_PROJECT, FIREBASE_AUTH_EMULATOR_HOST, FIRESTORE_EMULATOR_HOST } = process.env;
+  const app = initializeApp({ apiKey: 'local', projectId: GCLOUD_PROJECT }, randomUUID());
+  const auth = initializeAuth(app);
+  const [host, port] = FIRESTORE_EMULATOR_HOST.split(':');
+  connectAuthEmulator(auth, `http://${FIREBASE_AUTH_EMULATOR_HOST}`, { disableWarnings: true });
+  connectFirestoreEmulator(getFirestore(app), host, Number(port));
+
+  const backend = connectBackend({ app, auth, functionsUrl: base });
+  await backend.auth.signIn(login.email, login.password);
+  const { store, actions, now, start } = createAppStore({
+    ...(device ?? makeDevice()),
+    ...backend,
+  });
+  const stop = start();
+
+  const phone = {
+    store,
+    actions,
+    now,
+    state: store.getState,
+    shows: (what, read, timeoutMs) => until(what, () => read(store.getState()), timeoutMs),
+    /** Sends a command as a screen would, with what this phone is showing. */
+    tap(machineId, kind, missionId) {
+      if (kind === 'estop') return actions.emergencyStop(machineId);
+      const { machines, missions } = store.getState();
+      const { stopCount, currentMissionId } = machines[machineId];
+      const mission = missions[missionId ?? currentMissionId];
+      const seen = { missionId: mission?.id, hash: mission?.hash, stopCount };
+      return actions.sendCommand(machineId, kind, seen);
+    },
+    close() {
+      stop();
+      return deleteApp(app);
+    },
+  };
+  try {
+    await phone.shows('the farm', ({ link, historyLoaded }) => link === 'live' && historyLoaded);
+  } catch (error) {
+    await phone.close();
+    throw error;
+  }
+  return phone;
+}
