@@ -38,6 +38,7 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'import/namespace': ['error', { allowComputed: true }],
       'import/no-named-as-default-member': 'off',
     },
   },

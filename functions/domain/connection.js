@@ -1,8 +1,8 @@
 const STALE_AFTER_MS = 10_000;
 export const OFFLINE_AFTER_MS = 60_000;
 
-/** How often a stream speaks when it has nothing else to say. */
-export const HEARTBEAT_MS = 4000;
+/** How often a stream sends the server's time. */
+export const HEARTBEAT_MS = 3000;
 
 export const CONNECTION_LOST = 'Connection lost — machine follows its onboard safety rules';
 

@@ -2,8 +2,8 @@ import { isEnded } from '@swathline/domain/missionStates.js';
 import { workReport } from '@swathline/domain/report/workReport.js';
 import * as logger from 'firebase-functions/logger';
 import { readBlob, writeBlob } from '../../models/blobs.js';
-import { list } from '../../models/database.js';
-import { changeMission, coordinatesOf, eraseMission, readGeometry } from '../../models/missions.js';
+import { list, read } from '../../models/database.js';
+import { changeMission, coordinatesOf, eraseMission } from '../../models/missions.js';
 import { farmAt } from '../../models/paths.js';
 import { alertsOfMission, commandsOfMission, unsettledMissions } from '../../models/queries.js';
 import { transact } from '../../models/transaction.js';
@@ -37,18 +37,31 @@ async function timelineOf(farm, mission) {
   ].sort((a, b) => a.at - b.at);
 }
 
+/** What the runs that this one continues have worked, so that it does not count as missed. */
+async function earlierRunsOf(farm, { earlierIds }) {
+  const earlier = earlierIds.length ? await read(...earlierIds.map(farm.mission)) : [];
+  return Promise.all(
+    earlier
+      .filter(({ deleted }) => !deleted)
+      .map(async (run) => ({ points: await readPoints(farm, run), widthM: run.config.widthM })),
+  );
+}
+
 /** Measures a mission from its trail and stores the report. Back-fill meanwhile starts it over. */
 function writeReport(farm, id) {
   return transact(async (tx) => {
     const [mission] = await tx.read(farm.mission(id));
     assertFound(!mission.deleted, 'mission');
-    const [points, geometry, timeline] = await Promise.all(
-      [readPoints, readGeometry, timelineOf].map((load) => load(farm, mission)),
-    );
+    const [points, earlierRuns, boundaryGeoJson, timeline] = await Promise.all([
+      readPoints(farm, mission),
+      earlierRunsOf(farm, mission),
+      readBlob(farm, id, mission.boundaryBlob),
+      timelineOf(farm, mission),
+    ]);
     const measured = workReport({
       points,
-      boundary: coordinatesOf(geometry.boundaryGeoJson),
-      route: coordinatesOf(geometry.pathGeoJson),
+      earlierRuns,
+      boundary: coordinatesOf(boundaryGeoJson),
       widthM: mission.config.widthM,
     });
     const summary = { ...measured.summary, energyUsedPct: mission.energyUsedPct };
