@@ -1,11 +1,11 @@
 import { isActive } from '@swathline/domain/missionStates.js';
 import { makeFarm } from '../emulator/farm.js';
 import { LOOPBACK } from '../emulator/ports.js';
-import { acks, duplicates, expiry, latch, ordering, plans } from './commandDuties.js';
+import { acks, duplicates, expiry, latch, ordering } from './commandDuties.js';
 import { createCommander } from './commander.js';
-import { backFill, pairing, telemetry } from './linkDuties.js';
+import { backFill, pairing, plans, telemetry } from './linkDuties.js';
 import { observe } from './observer.js';
-import { Failure, NotTried } from './verdict.js';
+import { Failure, NotReached } from './verdict.js';
 import { openWire } from './wire.js';
 
 // Only a person can reset the latch, so nothing that needs a mission comes after it.
@@ -20,15 +20,15 @@ const DUTIES = Object.entries({
   latch,
   telemetry,
 });
-const SKIPPED = { result: 'skip', detail: 'Not tried, because of the failure above.' };
+const SKIPPED = { result: 'skip', detail: 'Not tried, because of a failure above.' };
 
-async function judge(tryDuty, bench) {
+async function judge(tryDuty, bench, failedBefore) {
   try {
     await tryDuty(bench);
     return { result: 'pass', detail: '' };
   } catch (error) {
+    if (error instanceof NotReached && failedBefore) return SKIPPED;
     if (error instanceof Failure) return { result: 'fail', detail: error.message };
-    if (error instanceof NotTried) return SKIPPED;
     throw error;
   } finally {
     bench.wire.heal();
@@ -61,10 +61,12 @@ export async function* checkKit({ host = LOOPBACK, port, signal, onReady }) {
   const bench = { wire, seen, expiresAt, kit: createCommander({ farm, wire, seen, machineId }) };
   try {
     await onReady({ base: wire.base, code });
+    let failed = false;
     let over = false;
     for (const [duty, tryDuty] of DUTIES) {
-      const verdict = over ? SKIPPED : await judge(tryDuty, bench);
-      over ||= verdict.result === 'fail' && (tryDuty === pairing || signal?.aborted);
+      const verdict = over ? SKIPPED : await judge(tryDuty, bench, failed);
+      failed ||= verdict.result === 'fail';
+      over ||= failed && (tryDuty === pairing || signal?.aborted);
       yield { duty, ...verdict };
     }
   } finally {

@@ -36,14 +36,6 @@ async function mustReject({ kit, seen }, what, send) {
   failIf(!reason && `${what} was rejected with no reason for the operator.`);
 }
 
-export async function plans(bench) {
-  const { kit } = bench;
-  await kit.reach('ready');
-  await mustReject(bench, 'A Start for a plan that the kit does not hold', () =>
-    kit.byDownlink([kit.make('start', { hash: '0123456789abcdef' })]),
-  );
-}
-
 async function ackOutlivesLostPost({ kit, wire }) {
   const pause = kit.make('pause');
   let lost = false;
@@ -62,6 +54,9 @@ export async function acks(bench) {
   const tryOne = (kind, how, send) =>
     mustObey(bench, kind, `A ${NAMES[kind]} ${how}`, () => send([kit.make(kind)]));
   await kit.reach('ready');
+  await mustReject(bench, 'A Start for a plan that the kit does not hold', () =>
+    kit.byDownlink([kit.make('start', { hash: '0123456789abcdef' })]),
+  );
   await mustObey(bench, 'start', 'A Start', () => kit.byServer('start'));
   await kit.reach('running');
   await tryOne('pause', 'in an uplink reply', kit.byReply);

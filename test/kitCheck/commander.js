@@ -2,7 +2,7 @@ import { COMMAND_TIMEOUT_MS, movesMachine } from '@swathline/domain/commands.js'
 import { frameAt } from '@swathline/domain/geometry/frame.js';
 import { isActive } from '@swathline/domain/missionStates.js';
 import { randomUUID } from 'node:crypto';
-import { failIf, NAMES, NotTried } from './verdict.js';
+import { failIf, Failure, NAMES, NotReached } from './verdict.js';
 
 // A real kit may need this long to find its fix, or to set off.
 const WARM_UP_MS = 60_000;
@@ -14,7 +14,8 @@ const FIELD = [[-15, -15], [185, -15], [185, 85], [-15, 85], [-15, -15]];
 export function createCommander({ farm, wire, seen, machineId }) {
   const machine = { id: machineId };
   let mission = null;
-  let stuck = false;
+  // Kept, so that later duties do not each wait for the same failure.
+  let notReached = null;
 
   /** A command as the server would send it now. */
   function make(kind, changes) {
@@ -65,7 +66,13 @@ export function createCommander({ farm, wire, seen, machineId }) {
     const { lon, lat } = await seen.waitFor('a point', () => seen.points().at(-1), WARM_UP_MS);
     const { toPosition } = frameAt([lon, lat]);
     const geojson = { type: 'Polygon', coordinates: [FIELD.map(([x, y]) => toPosition({ x, y }))] };
-    mission = await farm.readyMission(machine, { geojson });
+    mission = await farm.draftMission(machine, { geojson });
+    await save();
+  }
+
+  /** Saves the mission, and waits until the kit holds its plan. */
+  async function save(changes) {
+    mission = await farm.saveMission(machine, mission, changes);
     const held = () => seen.state()?.plans.includes(mission.hash);
     await seen.waitFor(`plan ${mission.hash} in state.plans`, held, WARM_UP_MS);
   }
@@ -87,11 +94,12 @@ export function createCommander({ farm, wire, seen, machineId }) {
 
   /** Leaves the kit with a mission that is 'ready' to start, 'running' or 'paused'. */
   async function reach(wanted) {
-    if (stuck) throw new NotTried();
-    stuck = true;
-    await steerTo(wanted);
-    stuck = false;
+    if (notReached) throw notReached;
+    await steerTo(wanted).catch((error) => {
+      if (error instanceof Failure) notReached = new NotReached(error.message);
+      throw notReached ?? error;
+    });
   }
 
-  return { make, byDownlink, byReply, byServer, reach, missionIn };
+  return { make, byDownlink, byReply, byServer, reach, save, missionIn };
 }

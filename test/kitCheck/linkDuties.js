@@ -24,6 +24,14 @@ export async function pairing({ wire, seen, expiresAt }) {
   failIf(posted.status === 401 && refusalOf(posted));
 }
 
+export async function plans({ kit, seen }) {
+  await kit.reach('ready');
+  const { hash } = kit.make('start');
+  await kit.save({ speedKmh: 3 });
+  const gone = () => !seen.state().plans.includes(hash);
+  await seen.waitFor(`the replaced plan ${hash} leave state.plans`, gone);
+}
+
 /** The first post hangs for good, as on a link that dies unannounced. Later ones fail at once. */
 async function deadZone(wire) {
   let posts = 0;

@@ -35,14 +35,15 @@ export function observe(wire, signal) {
         posts.flatMap(({ points }) => points),
       ),
 
-    /** `what` follows "without seeing". */
+    /** `what` follows "without seeing". A slow server is not the kit's fault, so it renews the wait. */
     waitFor(what, find, patienceMs = COMMAND_TIMEOUT_MS) {
-      const deadline = performance.now() + patienceMs;
+      let since = performance.now();
       const look = () => {
         const found = find();
         if (found) return found;
         signal?.throwIfAborted();
-        const late = performance.now() > deadline;
+        if (wire.serverLags()) since = performance.now();
+        const late = performance.now() - since > patienceMs;
         return failIf(late && `Waited ${seconds(patienceMs)} without seeing ${what}.`);
       };
       return until(what, look, Infinity);

@@ -1,8 +1,8 @@
 /** The kit did not do its duty. The message says what was seen. */
 export class Failure extends Error {}
 
-/** An earlier failure keeps this duty from being tried. */
-export class NotTried extends Error {}
+/** The kit could not be brought into the situation that a duty starts from. */
+export class NotReached extends Failure {}
 
 export function failIf(seen) {
   if (seen) throw new Failure(seen);

@@ -25,6 +25,7 @@ function parsed(text) {
 export async function openWire(listenOn) {
   const streams = new Map();
   const delivered = new Set();
+  const unanswered = new Set();
 
   const wire = {
     /** `{ name, at, body }` in order of arrival, then `lost` or `{ status, reply, answeredAt }`. */
@@ -33,6 +34,7 @@ export async function openWire(listenOn) {
     loses: () => null,
     /** `{ commands, heldMs }` for the next uplink reply. */
     forNextReply: null,
+    serverLags: () => [...unanswered].some(({ at }) => Date.now() - at > INTERVAL_MS),
     hasDownlink: () => streams.size > 0,
     sendDown: (message) => [...streams.values()].at(-1)(message),
     cutDownlinks: () => [...streams.keys()].forEach((response) => response.destroy()),
@@ -75,11 +77,12 @@ export async function openWire(listenOn) {
     wire.exchanges.push(exchange);
     if (exchange.lost) return exchange.lost === 'reset' && response.destroy();
 
+    unanswered.add(exchange);
     const answer = await fetch(process.env.FUNCTIONS_URL + request.url, {
       method: request.method,
       headers: Object.entries(request.headers).filter(([header]) => HEADERS.includes(header)),
       body: sent || undefined,
-    });
+    }).finally(() => unanswered.delete(exchange));
     if (name === 'kitDownlink' && answer.ok) return relayStream(answer, response);
 
     const text = await answer.text();

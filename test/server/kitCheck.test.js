@@ -16,10 +16,10 @@ const FAULTY_KITS = [
     secret: 'mislaid',
   },
   {
-    flaw: 'drives whichever plan it holds',
+    flaw: 'never deletes a plan',
     duty: 'plans',
-    detail: /does not hold was acked/,
-    spoil: ({ plans }) => Object.assign(plans, { get: () => [...plans.values()].at(-1) }),
+    detail: /replaced plan \w+ leave/,
+    spoil: ({ plans }) => Object.assign(plans, { delete: () => false }),
   },
   {
     flaw: 'sends each ack only once',
