@@ -11,6 +11,7 @@ export const ANY_PORTS = {
   functions: 0,
   websocket: 0,
   hub: 0,
+  logging: 0,
   eventarc: 0,
   tasks: 0,
 };
@@ -23,6 +24,7 @@ export const firebaseJson = ({ folder, host, ports }) => ({
     firestore: { host, port: ports.firestore, websocketPort: ports.websocket },
     functions: { host, port: ports.functions },
     hub: { host: LOOPBACK, port: ports.hub },
+    logging: { host: LOOPBACK, port: ports.logging },
     eventarc: { host: LOOPBACK, port: ports.eventarc },
     tasks: { host: LOOPBACK, port: ports.tasks },
     ui: { enabled: false },

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { SetupProblem } from './setupProblem.js';
@@ -22,12 +23,22 @@ export async function serve(handler, { port = 0, host = LOOPBACK } = {}) {
   };
 }
 
+async function holdAnyPort(host) {
+  try {
+    // Below the ports that the system hands out, which could be taken while Java starts.
+    return await serve(undefined, { port: randomInt(15_000, 32_000), host });
+  } catch (error) {
+    if (error instanceof SetupProblem) return holdAnyPort(host);
+    throw error;
+  }
+}
+
 /** Checks that each named port is free, and replaces each 0 with one that is. */
 export async function freePorts(wanted, host) {
   const held = [];
   try {
     for (const [name, port] of Object.entries(wanted)) {
-      held.push([name, await serve(undefined, { port, host })]);
+      held.push([name, await (port ? serve(undefined, { port, host }) : holdAnyPort(host))]);
     }
     return Object.fromEntries(held.map(([name, { port }]) => [name, port]));
   } finally {

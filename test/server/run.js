@@ -21,7 +21,14 @@ const stack = await startStack().catch(exitWith);
 const runner = spawn(
   process.execPath,
   // The files mostly wait for real timeouts, so more of them run at once than there are cores.
-  ['--test', '--test-reporter=spec', '--test-concurrency=4', ...options, ...files],
+  [
+    '--test',
+    '--test-reporter=spec',
+    '--test-concurrency=4',
+    '--test-force-exit',
+    ...options,
+    ...files,
+  ],
   { stdio: 'inherit' },
 );
 const [code] = await once(runner, 'exit');
