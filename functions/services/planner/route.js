@@ -1,4 +1,5 @@
 import { planeAt, UNITS_PER_M } from '@swathline/domain/geometry/plane.js';
+import { WIDTH_M } from '@swathline/domain/missionConfig.js';
 import { boxOf, lengthOf } from '@swathline/domain/planning/edges.js';
 import { assertVertexLimit, planRoute } from '@swathline/domain/planning/planRoute.js';
 import { Refusal } from '@swathline/domain/refusal.js';
@@ -6,6 +7,8 @@ import { readLine } from './positions.js';
 
 // Passes may overshoot a little, or begin at the gate.
 const FAR_M = 50;
+// Passes that end on a hole's slanting edge reach a little way into it.
+const GRAZE_HA = 0.00015;
 
 /** For trying out a task that names no width. It is never stored. */
 export const TRIAL_WIDTH_M = 3;
@@ -35,4 +38,12 @@ export function readRoute(lines, field, widthM) {
   );
   if (plan.totalAreaHa === 0) throw farFromField();
   return widthM ? plan : { ...plan, totalAreaHa: field.areaHa };
+}
+
+/** Whether a route leads the machine itself, not only the implement's tip, into a hole. */
+export function entersAHole(boundary, route) {
+  const holes = boundary.flatMap(([, ...inner]) => inner.map((ring) => [ring]));
+  if (holes.length === 0) return false;
+  const geometry = { boundary: holes, route, routeBy: 'planner' };
+  return planRoute(geometry, { widthM: WIDTH_M.min }).totalAreaHa > GRAZE_HA * holes.length;
 }

@@ -1,10 +1,11 @@
 import { SPEED_KMH, WIDTH_M } from '@swathline/domain/missionConfig.js';
 import { OBSTACLE_CLEARANCE_M } from '@swathline/domain/planning/outline.js';
 import { chooseGuidance } from './guidance.js';
-import { readRoute } from './route.js';
+import { entersAHole, readRoute } from './route.js';
 import { nameOf, numberOf } from './text.js';
 
 const OBSTACLE_NOTE = `Obstacles marked in the task are cut out of the field, with ${OBSTACLE_CLEARANCE_M} m around points and lines. Check them on the map.`;
+const HOLE_NOTE = "The planner's route runs through a hole or obstacle. Check it on the map.";
 
 const within = (value, { min, max }) => (value >= min && value <= max ? value : null);
 
@@ -30,6 +31,9 @@ export function buildTask(name, content, entry) {
   const widthM = within(statedWidthM, WIDTH_M);
   const speedKmh = within(statedSpeedKmh, SPEED_KMH);
   const { guidance, notes } = chooseGuidance(lines ? [] : patterns, field.boundary);
+  const plan = lines
+    ? readRoute(lines, field, widthM)
+    : { route: null, passes: 0, totalAreaHa: field.areaHa };
 
   return {
     name,
@@ -38,9 +42,7 @@ export function buildTask(name, content, entry) {
       id: nameOf(entry.field?.id) ?? field.id,
       name: nameOf(entry.field?.name) ?? field.name ?? name,
     },
-    ...(lines
-      ? readRoute(lines, field, widthM)
-      : { route: null, passes: 0, totalAreaHa: field.areaHa }),
+    ...plan,
     guidance,
     widthM,
     speedKmh,
@@ -49,6 +51,7 @@ export function buildTask(name, content, entry) {
     product: nameOf(entry.product ?? content.product),
     notes: [
       ...notes,
+      plan.route && entersAHole(field.boundary, plan.route) && HOLE_NOTE,
       field.obstacles > 0 && OBSTACLE_NOTE,
       statedWidthM &&
         !widthM &&

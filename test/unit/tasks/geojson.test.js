@@ -123,6 +123,13 @@ test("a planner's own route is kept point for point, and ground covered twice co
   assert.deepEqual([task.passes, task.widthM, task.totalAreaHa.toFixed(3)], [3, 3, '0.120']);
 });
 
+test("the operator is told if a planner's route runs through the pond, but not if it stops there", () => {
+  const notesFor = (pass) =>
+    onlyTask({ geojson: collection(feature(POND_FIELD), feature(lines(at(pass)))) }).notes;
+  assert.match(notesFor('0 50, 200 50')[0], /through a hole/);
+  assert.deepEqual(notesFor('0 20, 50 50'), []);
+});
+
 test('a route may have 200,000 points and no more', () => {
   assertNear(onlyTask(longRoute(500)).totalAreaHa, 149.5, 0.2);
   assert.match(onlyReason(longRoute(501)), /limit of 200,000 points/);
