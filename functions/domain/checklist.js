@@ -39,7 +39,7 @@ const subsystem =
   };
 
 function latch({ machine }) {
-  return machine.estopLatched ? block('Latched: reset it on the machine') : pass('Released');
+  return machine.estopLatched ? block('Latched. Reset it on the machine') : pass('Released');
 }
 
 function energy({ machine: { energyPct } }) {

@@ -1,4 +1,4 @@
-import { connectionOf } from '@swathline/domain/connection.js';
+import { cutOffProblem } from '@swathline/domain/cutOff.js';
 import { isEditable } from '@swathline/domain/missionStates.js';
 import { list } from '../models/database.js';
 import { machineDocs } from '../models/machines.js';
@@ -11,11 +11,9 @@ import { failCurrentMission } from './uplink/mission.js';
 import { sealOpenPiece } from './uplink/trail.js';
 import { beginVisit } from './uplink/visit.js';
 
-/** Without its secret a machine could no longer be stopped from the app. */
 export function assertMayCutOff(machine, live) {
   assertFound(machine, 'machine');
-  const working = machine.currentMissionId && connectionOf(live, Date.now()) !== 'offline';
-  refuseIf(working && `${machine.name} is working. Stop its mission first.`);
+  refuseIf(cutOffProblem({ ...live, ...machine }, Date.now()));
 }
 
 export function setMachineName({ farm }, { machineId, name }) {

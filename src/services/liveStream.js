@@ -35,11 +35,13 @@ export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCras
 
   function lose(stream, { silent }) {
     if (!streams.has(stream)) return;
+    const wasNewest = stream === [...streams].at(-1);
     close(stream);
     const wasCurrent = stream === current;
     if (wasCurrent) current = null;
     if (!current && (silent || !wasCurrent)) onLost();
-    connectIn(RETRY_MS[Math.min(failures, RETRY_MS.length - 1)]);
+    if (!wasNewest) return;
+    connectIn(silent ? 0 : RETRY_MS[Math.min(failures, RETRY_MS.length - 1)]);
     failures += 1;
   }
 
