@@ -1,5 +1,8 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { SetupProblem } from '../test/emulator/setupProblem.js';
 import { until } from '../test/emulator/until.js';
@@ -14,13 +17,13 @@ const env = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Writes a project's optimised bundles to `folder`. */
-export const exportProject = (project, folder, flags) =>
-  promisify(execFile)(
-    process.execPath,
-    [CLI, 'export', project, '--output-dir', folder, ...flags],
-    { env },
-  );
+/** Writes a project's optimised bundles to a new `folder`, which Expo wants inside the project. */
+export async function exportProject(project, flags) {
+  const folder = join(project, 'dist', randomUUID());
+  const args = [CLI, 'export', '--output-dir', folder, ...flags];
+  await promisify(execFile)(process.execPath, args, { cwd: project, env });
+  return { folder, remove: () => rm(folder, { recursive: true }) };
+}
 
 /** Serves the dev entry until this process ends. Resolves once the web bundle has been built. */
 export async function startExpo({ port, lan }) {

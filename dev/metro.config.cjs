@@ -1,9 +1,2 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { dirname } = require('node:path');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [dirname(__dirname)];
-// SQLite runs as WebAssembly in the browser.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+// The app's own config, root folder included, so that the two builds share Metro's cache.
+module.exports = require('../metro.config.cjs');

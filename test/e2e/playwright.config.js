@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { join } from 'node:path';
+import { chromiumOptions } from './support/chromium.js';
+
+export default defineConfig({
+  globalSetup: join(import.meta.dirname, 'support/globalSetup.js'),
+  fullyParallel: true,
+  // More than two cores suggest, because tests spend much of their time on real timeouts.
+  workers: 3,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Amsterdam',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+});
