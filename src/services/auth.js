@@ -19,6 +19,8 @@ const REASONS = {
   'auth/user-not-found': NO_MATCH,
   'auth/invalid-email': 'This is not an e-mail address.',
   'auth/user-disabled': 'This account has been disabled.',
+  'auth/account-exists-with-different-credential':
+    'This address signs in with a password. Use "Forgot password?" to set one.',
   'auth/too-many-requests': 'There were too many tries. Wait a few minutes.',
   'auth/network-request-failed': UNREACHABLE,
 };
