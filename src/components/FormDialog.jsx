@@ -1,9 +1,10 @@
-import { Formik, FormikProvider } from 'formik';
+import { Formik } from 'formik';
+import { useRef } from 'react';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import ConfirmDialog from './ConfirmDialog.jsx';
 
 /**
- * A short Formik form in a dialog; `children` is a function of the form. A failed `onSave` keeps
+ * A short form in a dialog; its other props and its children go to Formik. A failed `onSave` keeps
  * what was typed. One that works closes the dialog, unless it `staysOpen` for a next step.
  */
 export default function FormDialog({
@@ -13,29 +14,26 @@ export default function FormDialog({
   onSave,
   onClose,
   staysOpen = false,
-  children,
-  ...form
+  ...formProps
 }) {
+  const form = useRef(null);
   const save = useAsyncAction(onSave);
 
   async function submit(values) {
+    // The keyboard's Enter still works while the button is busy.
+    if (save.busy) return;
     if ((await save.run(values)) && !staysOpen) onClose();
   }
 
   return (
-    <Formik {...form} onSubmit={submit}>
-      {(formik) => (
-        <ConfirmDialog
-          title={title}
-          message={message}
-          error={save.error}
-          confirm={{ label: saveLabel, busy: save.busy, onPress: formik.submitForm }}
-          onCancel={onClose}
-        >
-          {/* A dialog is drawn elsewhere in the tree, outside the form's context. */}
-          <FormikProvider value={formik}>{children(formik)}</FormikProvider>
-        </ConfirmDialog>
-      )}
-    </Formik>
+    <ConfirmDialog
+      title={title}
+      message={message}
+      error={save.error}
+      confirm={{ label: saveLabel, busy: save.busy, onPress: () => form.current.submitForm() }}
+      onCancel={onClose}
+    >
+      <Formik innerRef={form} onSubmit={submit} {...formProps} />
+    </ConfirmDialog>
   );
 }

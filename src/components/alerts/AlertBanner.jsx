@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, Vibration, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { ALERT_TYPE_LABELS, SEVERITY_LABELS } from '../../constants/labels.js';
-import { COLUMN, GAP, MAX_LABEL_SCALE, RADIUS } from '../../constants/layout.js';
+import { COLUMN, GAP, MAX_LABEL_SCALE, PADDING, RADIUS } from '../../constants/layout.js';
 import { useActions, useAppState } from '../../hooks/useApp.js';
 import Icon from '../Icon.jsx';
 import IconAction from '../IconAction.jsx';
@@ -78,7 +78,7 @@ export default function AlertBanner({ onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { ...COLUMN, paddingHorizontal: 8, paddingBottom: 8 },
+  slot: { ...COLUMN, paddingHorizontal: PADDING, paddingBottom: 8 },
   banner: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS },
   body: {
     flex: 1,

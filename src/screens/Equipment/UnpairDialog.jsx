@@ -1,3 +1,4 @@
+import { cutOffProblem } from '@swathline/domain/cutOff.js';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
 import Notice from '../../components/Notice.jsx';
 import { useActions, useAppState } from '../../hooks/useApp.js';
@@ -6,7 +7,19 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 export default function UnpairDialog({ machine: { id, name }, onClose }) {
   const { unpairMachine } = useActions();
   const hasMission = useAppState((state) => Boolean(state.machines[id]?.currentMissionId));
+  const problem = useAppState((state) => cutOffProblem(state.machines[id], state.now));
   const unpair = useAsyncAction(() => unpairMachine(id).then(onClose));
+
+  if (problem) {
+    return (
+      <ConfirmDialog
+        title="It cannot be unpaired now"
+        message={problem}
+        cancelLabel="Close"
+        onCancel={onClose}
+      />
+    );
+  }
 
   return (
     <ConfirmDialog

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   topHero: { flexGrow: 1 },
   sideHero: { flex: 1, borderBottomLeftRadius: 0, borderTopRightRadius: 32 },
-  side: { flexGrow: 1, alignItems: 'center', padding: 20 },
-  half: { flexBasis: 0, justifyContent: 'center', padding: 32 },
+  side: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  half: { flexBasis: 0, padding: 32 },
   form: { width: '100%', maxWidth: 400, gap: GAP },
 });

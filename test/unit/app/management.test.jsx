@@ -121,6 +121,15 @@ describe('Machines', () => {
     sees('The code has expired');
   });
 
+  test('a machine that is online and working cannot be unpaired', async () => {
+    await show(MachinesScreen, {
+      state: { machines: [aMachine({ currentMissionId: 'drilling' })] },
+    });
+    await tap('Unpair');
+    sees('Tractor 1 is working. Stop its mission first.');
+    expect(screen.queryByText('Unpair machine')).toBeNull();
+  });
+
   test('unpairing a silent machine first warns that its mission will fail', async () => {
     const machines = [aMachine({ currentMissionId: 'drilling', lastSeenAt: NOW - 90_000 })];
     const { actions } = await show(MachinesScreen, { state: { machines } });
