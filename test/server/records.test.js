@@ -142,6 +142,7 @@ describe('records of work', { concurrency: 3 }, () => {
 
     const trails = await Promise.all([mission, rest].map(trailOf));
     const { paintedHa } = drawn(...trails);
+    assertNear(second.missedHa, mission.fieldAreaHa - paintedHa, 0.01);
     assert.ok(paintedHa >= 0.99 * mission.totalAreaHa);
     assert.ok(first.netAreaHa + second.netAreaHa - paintedHa < 0.02 * paintedHa);
   });

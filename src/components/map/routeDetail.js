@@ -1,10 +1,12 @@
 import { cornersOf } from '@swathline/domain/trail/simplify.js';
-import { fromWorld, toWorld, worldSize } from './view.js';
+import { fromWorld, metresPerDp, toWorld, worldSize } from './view.js';
 
 const TILE_DP = 512;
 const TOLERANCE_DP = 0.4;
-// More passes than this blur into one tint, and each is a native view on a phone.
-const MOST_LINES = 400;
+// Passes closer than this blur into one tint, which hides their direction.
+const LEAST_GAP_DP = 4;
+// Each line is a native view on a phone.
+const LINES = { least: 50, most: 400 };
 const MOST_VERTICES = 20_000;
 
 /** The whole tiles under a view. They change far less often than the view does. */
@@ -41,12 +43,14 @@ function simplified(lines, tolerance) {
 }
 
 /** As much of a route as can be seen on these tiles. */
-export function routeDetail(route, { level, left, right, top, bottom }) {
+export function routeDetail(route, widthM, { level, left, right, top, bottom }) {
   const dp = 1 / worldSize(level);
   const southWest = fromWorld({ x: left * TILE_DP * dp, y: bottom * TILE_DP * dp });
   const northEast = fromWorld({ x: right * TILE_DP * dp, y: top * TILE_DP * dp });
   const parts = route.flatMap((line) => partsWithin(line, southWest, northEast));
-  const every = Math.ceil(parts.length / MOST_LINES);
+  const gapDp = widthM / metresPerDp({ center: southWest, zoom: level });
+  const legible = Math.max(LINES.least, (parts.length * gapDp) / LEAST_GAP_DP);
+  const every = Math.ceil(parts.length / Math.min(LINES.most, legible));
   return simplified(
     parts.filter((_, index) => index % every === 0),
     TOLERANCE_DP * dp,

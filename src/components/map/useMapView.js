@@ -4,7 +4,7 @@ import { cornersAround, fitted, isWithin, toScreen, zoomed } from './view.js';
 
 // Room for the buttons on the right, the scale bar below and, on a fleet's map, the names.
 const FIELD_MARGIN = { top: 18, left: 18, bottom: 26, right: TARGET + 20 };
-const MACHINE_MARGIN = { top: 28, left: 44, bottom: 52, right: TARGET + 44 };
+const MACHINE_MARGIN = { top: 28, left: 56, bottom: 52, right: TARGET + 64 };
 const LEAST_SPAN_DEG = 0.008;
 const FOLLOW_ZOOM = 18.5;
 

@@ -23,7 +23,7 @@ const trailLayer = ({ n = 'open', lines }, weight) => ({
 
 /** Lines get finer as passes draw closer together, so that they never hide the swath. */
 function lineWeight(widthM, view) {
-  const passDp = (widthM ?? Infinity) / metresPerDp(view);
+  const passDp = widthM / metresPerDp(view);
   if (passDp < 5) return 0.5;
   return passDp < 14 ? 1 : 1.5;
 }
@@ -42,7 +42,8 @@ function earlierLayers(trail, run) {
  */
 export function useScene(content, view) {
   const { boundary, route, ground, trail, earlierTrails, machines, named } = content;
-  const weight = lineWeight(content.widthM ?? trail?.widthM, view);
+  const widthM = content.widthM || trail?.widthM || Infinity;
+  const weight = lineWeight(widthM, view);
   const { level, left, right, top, bottom } = tilesUnder(view);
   const { sealed, open } = useMemo(() => (trail ? drawTrail(trail) : {}), [trail]);
 
@@ -51,9 +52,9 @@ export function useScene(content, view) {
     [boundary],
   );
   const plan = useMemo(() => {
-    const lines = route && routeDetail(route, { level, left, right, top, bottom });
+    const lines = route && routeDetail(route, widthM, { level, left, right, top, bottom });
     return sheet({ id: 'route', kind: 'route', lines, weight });
-  }, [route, weight, level, left, right, top, bottom]);
+  }, [route, widthM, weight, level, left, right, top, bottom]);
   const measured = useMemo(
     () =>
       sheet(Object.entries(ground ?? {}).map(([kind, polygons]) => ({ id: kind, kind, polygons }))),

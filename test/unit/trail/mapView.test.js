@@ -43,10 +43,10 @@ test('a route of 200,000 vertices is thinned from afar and shows every pass clos
   const route = Array.from({ length: 800 }, (_, pass) =>
     Array.from({ length: 250 }, (_, step) => at([step * 9.6, pass * 3 + Math.sin(step / 9)])),
   );
-  assert.ok(routeDetail(route, tilesUnder(VIEW)).flat().length < 2000);
+  assert.ok(routeDetail(route, 3, tilesUnder(VIEW)).flat().length < 2000);
 
   const close = zoomed(VIEW, 5);
-  const drawnVertices = new Set(routeDetail(route, tilesUnder(close)).flat());
+  const drawnVertices = new Set(routeDetail(route, 3, tilesUnder(close)).flat());
   const inSight = route.filter((line) => Math.abs(toScreen(close, line[125]).y - 200) < 200);
   assert.ok(inSight.length > 20 && drawnVertices.size < 2000);
   assert.ok(inSight.every((line) => line.some((vertex) => drawnVertices.has(vertex))));
