@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import { BRAND_MARK } from '../src/constants/brandMark.js';
 import { LIGHT } from '../src/constants/palette.js';
-import { findProgram } from '../test/emulator/setupProblem.js';
+import { chromiumOptions } from '../test/e2e/support/chromium.js';
 
 const { header: forest, accent: lime } = LIGHT.colors;
 const { size, track, trackWidth, swathWidth, swathOpacity, machine } = BRAND_MARK;
@@ -31,9 +31,7 @@ function drawing({ share, cornerRadius }) {
   </svg>`;
 }
 
-const browser = await chromium.launch({
-  executablePath: findProgram(['chromium'], 'Chromium is not on PATH.'),
-});
+const browser = await chromium.launch(chromiumOptions());
 for (const [name, picture] of Object.entries(PICTURES)) {
   const page = await browser.newPage({
     viewport: { width: picture.pixels, height: picture.pixels },

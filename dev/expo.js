@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -17,12 +17,13 @@ const env = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Writes a project's optimised bundles to a new `folder`, which Expo wants inside the project. */
+/** Gives a folder with a project's optimised bundles, which lasts as long as this process. */
 export async function exportProject(project, flags) {
-  const folder = join(project, 'dist', randomUUID());
+  const folder = join(project, '.cache', randomUUID());
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
   const args = [CLI, 'export', '--output-dir', folder, ...flags];
   await promisify(execFile)(process.execPath, args, { cwd: project, env });
-  return { folder, remove: () => rm(folder, { recursive: true }) };
+  return folder;
 }
 
 /** Serves the dev entry until this process ends. Resolves once the web bundle has been built. */

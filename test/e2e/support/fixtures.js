@@ -1,3 +1,5 @@
+/* eslint no-empty-pattern: off -- Playwright reads a fixture's needs from that pattern. */
+
 import { test as base, expect } from '@playwright/test';
 import { makeFarm } from '../../emulator/farm.js';
 import { startCameras } from '../../standins/camera/index.js';

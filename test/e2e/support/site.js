@@ -30,13 +30,13 @@ async function serveExport(folder, ports) {
  */
 export async function startSite() {
   const oneProcess = process.env.E2E_STACK !== 'emulator';
-  const [backend, build] = await Promise.all([
+  const [backend, folder] = await Promise.all([
     process.env.E2E_STACK === 'dev' ? joinDevStack() : startBackend({ oneProcess }),
     exportProject(DEV_PROJECT, ['--platform', 'web']),
   ]);
-  const server = await serveExport(build.folder, backend.ports);
+  const server = await serveExport(folder, backend.ports);
   return {
     url: server.url,
-    stop: () => Promise.all([server.stop(), backend.stop(), build.remove()]),
+    stop: () => Promise.all([server.stop(), backend.stop()]),
   };
 }
