@@ -5,6 +5,8 @@ import { createAreaMeter } from './progress.js';
 import { createTerrain } from './terrain.js';
 import { between, headingDeg, mix } from './vectors.js';
 
+// The server takes a much longer step for a false fix, and paints nothing along it.
+const LONGEST_STEP_M = 50;
 const TURNING_KMH = 6;
 const PASSING = { kmh: 2, metres: 10 };
 const STRAYING = { kmh: 15, metres: 15 };
@@ -63,7 +65,7 @@ export function createRouteJob(plan, standing) {
       const speed = speedKmh() / 3.6;
       const legM = between(place, leg.to);
       const reachM = speed * leftS;
-      const metres = Math.min(legM, reachM, slowForM > 0 ? slowForM : Infinity);
+      const metres = Math.min(legM, reachM, slowForM > 0 ? slowForM : LONGEST_STEP_M);
       leftS = metres === reachM ? 0 : leftS - metres / speed;
       slowForM -= metres;
       if (leg.working) workedM += metres;
