@@ -20,11 +20,11 @@ async function runEarlier(farm, machine, operator, { task, agoMs, stopped }) {
 }
 
 /** Makes the demo farm, one request at a time so that the emulator needs few processes. */
-export async function seedDemoFarm(cameras) {
-  const farm = await makeFarm({ name: 'Polder Farm', login: LOGINS.manager });
-  const operator = await farm.addPerson('operator', LOGINS.operator);
-  await farm.addPerson('viewer', LOGINS.viewer);
-  await makeAccount(LOGINS.newcomer);
+export async function seedDemoFarm(cameras, logins = LOGINS) {
+  const farm = await makeFarm({ name: 'Polder Farm', login: logins.manager });
+  const operator = await farm.addPerson('operator', logins.operator);
+  await farm.addPerson('viewer', logins.viewer);
+  await makeAccount(logins.newcomer);
 
   for (const { runs = [], ready = [], toImport, ...about } of FLEET) {
     const machine = await farm.addMachine({ ...about, cameras });
