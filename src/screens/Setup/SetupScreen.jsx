@@ -16,8 +16,8 @@ export default function SetupScreen({ problems }) {
       <View style={styles.column}>
         <Heading variant="titleLarge">This build is not set up yet</Heading>
         <MutedText variant="bodyLarge">
-          Copy .env.example to .env, fill in these settings and build again. The steps are in
-          docs/deploy.md.
+          Copy .env.example to .env, fill in these settings and build again with --clear. The steps
+          are in docs/deploy.md.
         </MutedText>
         {problems.map(({ name, meaning, missing }) => (
           <Card key={name} style={styles.problem}>
