@@ -1,4 +1,5 @@
 import { database } from './database.js';
+import { asLive } from './live.js';
 
 export const members = () => database().collection('members');
 export const memberDoc = (uid) => members().doc(uid);
@@ -27,7 +28,7 @@ export function farmAt(orgId) {
     /** Name, secret and reservation: changes rarely. */
     machine,
     /** The hot document: takes the one write of each post. */
-    live: one('live'),
+    live: (id) => asLive(one('live')(id)),
     /** What the kit has yet to hear: commands and plans. */
     mailbox: one('mailboxes'),
     mission,

@@ -3,6 +3,7 @@ import { LIMITS } from '@swathline/domain/limits.js';
 import { Refusal } from '@swathline/domain/refusal.js';
 import { count, read } from '../models/database.js';
 import { sha256 } from '../models/hash.js';
+import { writeLive } from '../models/live.js';
 import { createMachine, NOTHING_HEARD } from '../models/machines.js';
 import { farmAt, newId, pairingDoc } from '../models/paths.js';
 import { transact } from '../models/transaction.js';
@@ -61,7 +62,8 @@ export function pairKit({ code, model, cameras }) {
     tx.remove(pairingFor(code));
     if (pairing.renews) {
       tx.update(farm.machine(machineId), kit);
-      tx.update(farm.live(machineId), { heard: NOTHING_HEARD });
+      const [live] = await tx.read(farm.live(machineId));
+      writeLive(tx, farm, { ...live, heard: NOTHING_HEARD });
     } else {
       createMachine(tx, farm, machineId, { ...kit, name });
     }

@@ -1,3 +1,6 @@
+import { writeLive } from '../../functions/models/live.js';
+import { farmAt } from '../../functions/models/paths.js';
+import { transact } from '../../functions/models/transaction.js';
 import { commandFor } from '../emulator/farm.js';
 import { endpointUrl, postJson } from '../emulator/people.js';
 import { fromYard } from '../emulator/plots.js';
@@ -24,6 +27,14 @@ export async function handKit(farm) {
       }),
     state: (changes) => ({ ...stamp('state'), ...Object.assign(kit.reports, changes) }),
     report: (changes, more) => kit.post({ state: kit.state(changes), ...more }),
+
+    /** Changes what the server remembers of this kit, where waiting for it would take too long. */
+    rememberedAs: (fields) =>
+      transact(async (tx) => {
+        const stored = farmAt(farm.orgId);
+        const [live] = await tx.read(stored.live(kit.id));
+        writeLive(tx, stored, { ...live, ...fields });
+      }),
 
     /** A point `x` metres east of the yard, along the plot's middle. */
     point(x, changes) {

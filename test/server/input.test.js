@@ -94,10 +94,9 @@ test('bad points are dropped and named, while acks, events and good points count
 test('a kit that posts too often is told the limit, and still gets an Emergency Stop', async () => {
   const kit = await handKit(farm);
   await farm.manager.call('sendCommand', commandFor(kit, 'estop'));
-  const live = farmAt(farm.orgId).live(kit.id);
   // However slow this computer is, the kit has used up the present second's posts.
   const { body } = await until('a refusal', async () => {
-    await live.update({ rate: { second: Math.floor(Date.now() / 1000), posts: 10 } });
+    await kit.rememberedAs({ rate: { second: Math.floor(Date.now() / 1000), posts: 10 } });
     const reply = await kit.postOnce();
     return reply.status === 429 && reply;
   });

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { accounts, database } from '../../functions/models/database.js';
-import { farmAt } from '../../functions/models/paths.js';
 import { makeFarm, pairKit } from '../emulator/farm.js';
 import { madeUpEmail, makeAccount, setPasswordByMail, signIn } from '../emulator/people.js';
 import { openPhone } from '../emulator/phone.js';
@@ -130,9 +129,7 @@ describe('pairing', { concurrency: true }, () => {
     await assert.rejects(call('unpairMachine', machine), /is working/);
 
     const draft = await farm.draftMission(kit);
-    await farmAt(farm.orgId)
-      .live(kit.id)
-      .update({ lastSeenAt: Date.now() - 61_000 });
+    await kit.rememberedAs({ lastSeenAt: Date.now() - 61_000 });
     await call('unpairMachine', machine);
     assert.equal((await kit.post()).status, 401);
     const { mission: ended } = await call('getReport', { missionId: mission.id });

@@ -81,8 +81,8 @@ describe('from what a kit posts', { concurrency: true }, () => {
     await working.run();
     const paths = farmAt(farm.orgId);
     assert.ok((await checkForSilence(paths, working.id)) > Date.now());
-    for (const { id } of [working, idle]) {
-      await paths.live(id).update({ lastSeenAt: Date.now() - 60_000 });
+    for (const { id, rememberedAs } of [working, idle]) {
+      await rememberedAs({ lastSeenAt: Date.now() - 60_000 });
       await checkForSilence(paths, id);
       await checkForSilence(paths, id);
     }

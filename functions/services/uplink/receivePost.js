@@ -1,5 +1,6 @@
 import { LIMITS } from '@swathline/domain/limits.js';
 import { isAfter, mergeRanges, rangesOf, unseen } from '@swathline/domain/sequence.js';
+import { writeLive } from '../../models/live.js';
 import { takeExpiredCommands } from '../../models/mailboxes.js';
 import { transact } from '../../models/transaction.js';
 import { commandsFor } from '../downlink.js';
@@ -60,8 +61,7 @@ async function applyPost(visit, post) {
   await extendTrail(visit, points, post.points);
   await raiseAlerts(visit, [...firstHeard(live, 'events', post.events), ...visit.events]);
 
-  const { id, ...fields } = live;
-  tx.update(farm.live(id), fields);
+  writeLive(tx, farm, live);
 }
 
 /** Stores one post of a kit, whole or not at all, and gives the reply. */
