@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { join } from 'node:path';
+import { exitWith } from '../emulator/setupProblem.js';
 import { chromiumOptions } from './support/chromium.js';
 
 export default defineConfig({
@@ -17,6 +18,6 @@ export default defineConfig({
     timezoneId: 'Europe/Amsterdam',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    launchOptions: await Promise.resolve().then(chromiumOptions).catch(exitWith),
   },
 });

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, open, realpath, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, realpath, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { firebaseJson } from './config.js';
@@ -11,16 +11,13 @@ import { until } from './until.js';
 // The first run downloads the Firestore emulator.
 const START_TIMEOUT_MS = 600_000;
 
-// The CLI keeps the emulators up for as long as this script runs, which is until our end of its
-// input closes. So they shut down cleanly even when the launcher is killed outright.
-const HOLD_SCRIPT = "require('fs').writeFileSync('ready', ''); process.stdin.resume();";
+const HOLD = `node "${join(import.meta.dirname, 'hold.js')}"`;
 
 async function prepareFolder({ host, ports }) {
   const folder = await realpath(await mkdtemp(join(tmpdir(), 'swathline-')));
   await mkdir(join(folder, 'configstore'));
   const files = {
     'firebase.json': JSON.stringify(firebaseJson({ folder, host, ports })),
-    'hold.cjs': HOLD_SCRIPT,
     // Keeps the CLI from fetching its message of the day.
     'configstore/firebase-tools.json': JSON.stringify({ motd: { fetched: Date.now() } }),
   };
@@ -41,14 +38,15 @@ export async function startFirebaseCli({ only, host, ports, projectId }) {
   const log = await open(logPath, 'w');
   const cli = spawn(
     firebase,
-    ['emulators:exec', '--only', only.join(), '--project', projectId, 'node hold.cjs'],
+    ['emulators:exec', '--only', only.join(), '--project', projectId, HOLD],
     {
       cwd: folder,
-      // Out of reach of Ctrl-C: a second signal would make it leave Java running.
+      // A process group of its own, which hold.js ends and Ctrl-C does not reach.
       detached: true,
       stdio: ['pipe', log.fd, log.fd],
       env: {
         ...process.env,
+        STACK_FOLDER: folder,
         XDG_CONFIG_HOME: folder,
         NO_UPDATE_NOTIFIER: '1',
         METADATA_SERVER_DETECTION: 'none',
@@ -72,7 +70,6 @@ export async function startFirebaseCli({ only, host, ports, projectId }) {
     async stop() {
       cli.stdin.end();
       await exited;
-      await rm(folder, { recursive: true, force: true });
     },
   };
 }

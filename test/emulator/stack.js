@@ -15,13 +15,23 @@ async function loadRules(projectId, port) {
   await (await initializeTestEnvironment({ projectId, firestore })).cleanup();
 }
 
+// Enough for an Emergency Stop beside a pending command, and for the first look at a mission.
+const WARMED = [
+  'sendCommand',
+  'sendCommand',
+  'emergencyStop',
+  'liveStream',
+  'getRoute',
+  'getTrail',
+];
+
 /**
  * The Functions emulator takes seconds to start a process, and needs one for each request under
- * way. These calls are refused, but leave enough for an Emergency Stop beside a pending command.
+ * way. These calls are refused, but leave their processes running.
  */
-const warmCommandPath = (functionsUrl) =>
+const warmUp = (functionsUrl) =>
   Promise.all(
-    ['sendCommand', 'sendCommand', 'emergencyStop'].map((name) =>
+    WARMED.map((name) =>
       fetch(`${functionsUrl}/${name}`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
@@ -71,7 +81,7 @@ export async function startStack({ oneProcess = true, host = LOOPBACK, ports: wa
   try {
     await Promise.all([
       loadRules(projectId, ports.firestore),
-      oneProcess ? stack.startFunctions() : warmCommandPath(stack.functionsUrl),
+      oneProcess ? stack.startFunctions() : warmUp(stack.functionsUrl),
       start('scheduler'),
     ]);
   } catch (error) {
