@@ -7,7 +7,8 @@ import { unknownKit } from '../services/guards.js';
 
 const denied = (message) => new Refusal(message, 'permission-denied');
 
-const bearerOf = (request) => request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
+export const bearerOf = (request) =>
+  request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
 
 /** The verified ID token of a plain HTTP request, or null. */
 export const idTokenOf = (request) =>
@@ -20,19 +21,23 @@ export function signedIn(token) {
   return token;
 }
 
+export function assertAssigned(member, { machineId }) {
+  if (machineId && !mayUseMachine(member, machineId)) {
+    throw denied('This machine is not assigned to you.');
+  }
+}
+
 /**
  * The member behind an ID token. Its claims can be an hour old, so the member's record decides.
  * A request that names a machine is refused unless that machine is one of theirs.
  */
-export async function memberBehind(token, role, { machineId }) {
+export async function memberBehind(token, role, request) {
   const [member, profile] = await read(memberDoc(token.uid), profileDoc(token.uid));
   if (!token.email_verified || !isCurrentMember(member, Date.now())) {
     throw denied('You have no access to this farm.');
   }
   if (!hasRole(member, role)) throw denied(`This needs ${role} rights.`);
-  if (machineId && !mayUseMachine(member, machineId)) {
-    throw denied('This machine is not assigned to you.');
-  }
+  assertAssigned(member, request);
   return { member, farm: farmAt(member.orgId), name: profile?.displayName || member.email };
 }
 

@@ -1,13 +1,19 @@
-import { idTokenOf, memberBehind, signedIn } from '../middleware/caller.js';
+import { assertAssigned } from '../middleware/caller.js';
 import { stopInput } from '../middleware/commandInput.js';
 import { http } from '../middleware/endpoint.js';
 import { validBody } from '../middleware/input.js';
 import { STOP_PATH } from '../middleware/options.js';
+import { checkAhead, operatorBehind } from '../middleware/stopCaller.js';
 import { relayCommand } from '../services/commands.js';
 
-/** The second way up for an Emergency Stop, on instances that share nothing with `sendCommand`. */
+/**
+ * The second way up for an Emergency Stop, on instances that share nothing with `sendCommand`.
+ * `{ holding: true }` stops nothing: it says that a thumb has just come down on the button.
+ */
 export const emergencyStop = http({ method: 'POST', cors: true, ...STOP_PATH }, async (request) => {
-  const token = signedIn(await idTokenOf(request));
+  if (request.body?.holding) return checkAhead(request).then(() => ({}));
+  const caller = await operatorBehind(request);
   const stop = validBody(stopInput, request);
-  return relayCommand(await memberBehind(token, 'operator', stop), { ...stop, kind: 'estop' });
+  assertAssigned(caller.member, stop);
+  return relayCommand(caller, { ...stop, kind: 'estop' });
 });

@@ -31,6 +31,8 @@ export function commandActions({ get, setIn, services, time }) {
       kind,
       { missionId = currentMission(machineId), hash, stopCount } = {},
     ) => send('commands', { machineId, kind, missionId, hash, stopCount }),
+    /** Spends the second of the hold on opening the connection and checking the operator. */
+    prepareEmergencyStop: () => services.api.postEmergencyStop({ holding: true }).catch(() => {}),
     emergencyStop: (machineId) =>
       send('emergencyStops', { machineId, kind: 'estop', missionId: currentMission(machineId) }),
     dismissCommand: (machineId) => setIn('commands', machineId, null),

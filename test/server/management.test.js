@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { accounts, database } from '../../functions/models/database.js';
-import { makeFarm, pairKit } from '../emulator/farm.js';
-import { madeUpEmail, makeAccount, setPasswordByMail, signIn } from '../emulator/people.js';
+import { commandFor, makeFarm, pairKit } from '../emulator/farm.js';
+import {
+  endpointUrl,
+  madeUpEmail,
+  makeAccount,
+  postJson,
+  setPasswordByMail,
+  signIn,
+} from '../emulator/people.js';
 import { openPhone } from '../emulator/phone.js';
+import { until } from '../emulator/until.js';
 import { handKit, recordsOf } from './handKit.js';
 
 let farm, call;
@@ -55,6 +63,26 @@ describe('the team', { concurrency: true }, () => {
     await call('removeMember', { id: person.uid });
     await becomes('viewer', []);
     assert.equal(phone.state().farm, null);
+  });
+
+  test('beginning to hold Emergency Stop stops nothing, and gains nobody any rights', async () => {
+    const [own, other] = await Promise.all([handKit(farm), handKit(farm)]);
+    const { uid, idToken } = await farm.addPerson('operator', { machineIds: [own.id] });
+    const statusOf = async (body, token = idToken) =>
+      (await postJson(endpointUrl('emergencyStop'), body, token)).status;
+
+    assert.equal(await statusOf({ holding: true }, null), 401);
+    assert.equal(await statusOf({ holding: true }), 200);
+    assert.deepEqual((await own.post()).body.commands, []);
+    assert.equal(await statusOf(commandFor(own, 'estop'), null), 401);
+    assert.equal(await statusOf(commandFor(other, 'estop')), 403);
+    assert.equal(await statusOf(commandFor(own, 'estop')), 200);
+    assert.equal((await own.post()).body.commands[0].kind, 'estop');
+
+    await statusOf({ holding: true });
+    await call('removeMember', { id: uid });
+    assert.equal(await statusOf({ holding: true }), 403);
+    await until('a refusal', async () => (await statusOf(commandFor(own, 'estop'))) === 403, 5000);
   });
 
   test('seasonal access ends by itself, on an open stream too', async (t) => {
