@@ -48,4 +48,6 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['test/unit/app/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['test/e2e/**/*.js'], rules: { 'no-empty-pattern': 'off' } },
 ]);

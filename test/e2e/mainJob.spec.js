@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { FIELDS } from '../../dev/demo/fields.js';
 import { plotTask, YARD } from '../emulator/plots.js';
 import { expect, test } from './support/fixtures.js';
-import { button, confirmAndStart, signIn, text } from './support/steps.js';
+import { button, confirmAndStart, onMap, signIn, text } from './support/steps.js';
 
 /** A real planner's route if `FIELD_DATA` is set, and otherwise a demo field. */
 async function fieldToWork() {
@@ -26,9 +26,10 @@ test('An operator imports, saves, checks, starts, pauses, resumes and completes 
 
   const progress = async () =>
     Number(await page.getByRole('progressbar', { name: 'Progress' }).getAttribute('aria-valuenow'));
-  const onMap = (layer) => page.getByTestId(`map-${layer}`).filter({ visible: true });
   const swathDrawn = () =>
-    onMap('swath').evaluateAll((shapes) => shapes.map((shape) => shape.outerHTML).join('').length);
+    onMap(page, 'swath').evaluateAll(
+      (shapes) => shapes.map((shape) => shape.outerHTML).join('').length,
+    );
 
   await test.step('import', async () => {
     await signIn(page, await farm.addPerson('operator'));
@@ -56,8 +57,8 @@ test('An operator imports, saves, checks, starts, pauses, resumes and completes 
 
   await test.step('watch the marker move and the swath fill in', async () => {
     await expect.poll(swathDrawn).toBeGreaterThan(0);
-    const [marker, swath] = [await onMap('machine').boundingBox(), await swathDrawn()];
-    await expect.poll(() => onMap('machine').boundingBox()).not.toEqual(marker);
+    const [marker, swath] = [await onMap(page, 'machine').boundingBox(), await swathDrawn()];
+    await expect.poll(() => onMap(page, 'machine').boundingBox()).not.toEqual(marker);
     await expect.poll(swathDrawn).toBeGreaterThan(swath);
     await expect.poll(progress).toBeGreaterThan(0);
   });

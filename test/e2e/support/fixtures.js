@@ -1,5 +1,3 @@
-/* eslint no-empty-pattern: off -- Playwright reads a fixture's needs from that pattern. */
-
 import { test as base, expect } from '@playwright/test';
 import { makeFarm } from '../../emulator/farm.js';
 import { startCameras } from '../../standins/camera/index.js';
@@ -16,11 +14,15 @@ export const test = base.extend({
     await farm.close();
   },
 
-  async cameraRig({}, provide) {
-    const rig = await startCameras();
-    await provide(rig);
-    await rig.stop();
-  },
+  // Automatic, so that it outlives the pages: a feed that is cut off logs an error.
+  cameraRig: [
+    async ({}, provide) => {
+      const rig = await startCameras();
+      await provide(rig);
+      await rig.stop();
+    },
+    { auto: true },
+  ],
 
   /** The text of each alert that the local push channel has brought to the page. */
   async pushes({ page }, provide) {

@@ -22,3 +22,36 @@ export async function confirmAndStart(page) {
   await button(page, 'Start').click();
   await expect(page).toHaveURL(/\/live$/);
 }
+
+/** The card, in any list, that holds these words. */
+export const card = (page, words) => page.getByRole('button').filter({ hasText: words });
+
+/** A figure or a check, by all that a screen reader says of it, such as "Passes: 12". */
+export const reading = (page, name) => page.getByRole('group', { name, exact: true });
+
+export const dialogButton = (page, name) => button(page.getByRole('dialog'), name);
+
+export const onMap = (page, layer) => page.getByTestId(`map-${layer}`).filter({ visible: true });
+
+/** The number in the figure with this label. */
+export async function figure(page, label) {
+  const spoken = await reading(page, RegExp(`^${label}: \\d`)).getAttribute('aria-label');
+  return parseFloat(spoken.split(': ')[1]);
+}
+
+export async function swipeLeft(target) {
+  const { mouse } = target.page();
+  await target.hover();
+  const { x, y, height } = await target.boundingBox();
+  await mouse.down();
+  await mouse.move(x, y + height / 2, { steps: 8 });
+  await mouse.up();
+}
+
+/** Holds the button down until the machine has latched. */
+export async function holdEmergencyStop(page, machine) {
+  await button(page, 'Emergency Stop').hover();
+  await page.mouse.down();
+  await expect.poll(() => machine.estopLatched, { intervals: [100] }).toBe(true);
+  await page.mouse.up();
+}

@@ -27,16 +27,19 @@ export function assertNear(actual, expected, tolerance) {
   );
 }
 
+export function unitedHa(polygons) {
+  const region = polygons.length > 0 ? planeAt(polygons[0][0][0]).toRegion(polygons) : [];
+  return regionAreaHa(union(region, FillRule.NonZero));
+}
+
 /** The lines that the map draws for trails, and the area that it paints. */
 export function drawn(...trails) {
   const drawings = trails
     .map((trail) => drawTrail({ pieces: [], open: [], widthM: 10, ...trail }))
     .flatMap(({ sealed, open }) => [...sealed, open]);
-  const swath = drawings.flatMap((drawing) => drawing.swath);
-  const region = swath.length > 0 ? planeAt(swath[0][0][0]).toRegion(swath) : [];
   return {
     lines: drawings.flatMap((drawing) => drawing.lines),
-    paintedHa: regionAreaHa(union(region, FillRule.NonZero)),
+    paintedHa: unitedHa(drawings.flatMap((drawing) => drawing.swath)),
   };
 }
 
