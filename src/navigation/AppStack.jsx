@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { useAppState } from '../hooks/useApp.js';
 import { useCanManage } from '../hooks/useRole.js';
 import SignInScreen from '../screens/SignIn/SignInScreen.jsx';
+import { PRESENTATION } from './coveredScreens.js';
 import { linking } from './linking.js';
 import { ROUTES } from './routes.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
@@ -11,7 +12,10 @@ import ScreenScope from './ScreenScope.jsx';
 
 const Stack = createNativeStackNavigator();
 
-const SCREEN_OPTIONS = { header: (props) => <ScreenHeader {...props} /> };
+const SCREEN_OPTIONS = {
+  presentation: PRESENTATION,
+  header: (props) => <ScreenHeader {...props} />,
+};
 const DOCUMENT_TITLE = { formatter: (options) => `${options?.title} · Swathline` };
 const inScope = ({ children }) => <ScreenScope>{children}</ScreenScope>;
 

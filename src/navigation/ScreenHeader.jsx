@@ -7,6 +7,7 @@ import Heading from '../components/Heading.jsx';
 import IconAction from '../components/IconAction.jsx';
 import { MAX_LABEL_SCALE } from '../constants/layout.js';
 import { useAppState } from '../hooks/useApp.js';
+import { COVERED } from './coveredScreens.js';
 
 /** What the screen is about, so that nobody commands one machine while thinking of another. */
 function subjectOf(state, { machineId, missionId } = {}) {
@@ -26,7 +27,10 @@ export default function ScreenHeader({ navigation, route, options, back }) {
   const ground = { backgroundColor: colors.header, paddingTop: top };
 
   return (
-    <View role="banner" style={[ground, { paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="banner"
+      style={[ground, { paddingLeft: left, paddingRight: right }, !focused && COVERED]}
+    >
       <View style={styles.bar}>
         {back ? (
           <IconAction
@@ -63,6 +67,6 @@ export default function ScreenHeader({ navigation, route, options, back }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 56, padding: 4 },
-  words: { flex: 1 },
+  words: { flex: 1, marginRight: 8 },
   first: { marginLeft: 12 },
 });
