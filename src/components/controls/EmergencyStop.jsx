@@ -22,7 +22,7 @@ const READER_ACTIONS = [{ name: 'activate', label: 'Send Emergency Stop' }];
 
 export default function EmergencyStop({ machineId, style }) {
   const { colors, tones } = useTheme();
-  const { emergencyStop } = useActions();
+  const { emergencyStop, prepareEmergencyStop } = useActions();
   const [heldId, setHeldId] = useState(null);
   // A hold stays with the machine it began on, whatever the screen shows by its end.
   const targetId = heldId ?? machineId;
@@ -42,6 +42,7 @@ export default function EmergencyStop({ machineId, style }) {
     .onBegin(() => {
       setHeldId(machineId);
       held.set(withTiming(1, FILLING));
+      prepareEmergencyStop();
     })
     .onStart(send)
     .onFinalize(() => {

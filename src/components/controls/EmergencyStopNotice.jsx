@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useActions, useAppState } from '../../hooks/useApp.js';
 import { useCanControl } from '../../hooks/useRole.js';
 import { formatTime } from '../../utils/format.js';
-import { isUnconfirmed } from '../../utils/machineFacts.js';
+import { isUnconfirmed, overdueStop } from '../../utils/machineFacts.js';
 import Notice from '../Notice.jsx';
 
 const ADVICE = 'Use the physical stop on the machine.';
@@ -28,8 +28,8 @@ export default function EmergencyStopNotice({ machineId, style }) {
   const { emergencyStop, dismissEmergencyStop } = useActions();
   const canControl = useCanControl();
   const own = useAppState((state) => state.emergencyStops[machineId]);
-  const shared = useAppState((state) => state.machines[machineId]?.unconfirmedStop);
-  const latched = useAppState((state) => state.machines[machineId]?.estopLatched);
+  const shared = useAppState((state) => overdueStop(state.machines[machineId], state.now));
+  const latched = useAppState((state) => state.machines[machineId].estopLatched);
   const unconfirmed = useAppState((state) => isUnconfirmed(own, state.machines[machineId]));
   const answered = Boolean(own) && own.status !== 'pending' && !unconfirmed;
   const warning = warningFor(unconfirmed && own, shared);
@@ -50,7 +50,7 @@ export default function EmergencyStopNotice({ machineId, style }) {
       tone="warning"
       icon="lock-closed"
       title="Emergency Stop is latched"
-      message="Reset it on the machine. A reset moves nothing."
+      message="It must be reset on the machine."
       style={style}
     />
   );

@@ -47,7 +47,9 @@ function Viewer({ size, follow, machines: all = [], ...props }) {
       <MapButtons
         looking={looking}
         canFollow={follow && machines.length === 1}
-        fitLabel={props.boundary ? 'Show the whole field' : 'Show every machine'}
+        fitLabel={
+          props.boundary && !props.onPressMachine ? 'Show the whole field' : 'Show every machine'
+        }
       />
     </>
   );

@@ -70,7 +70,7 @@ export default function FleetScreen({ navigation }) {
         <View style={styles.tools}>
           <TextBox
             label="Search machines"
-            placeholder="Machine, job or field"
+            placeholder="Search"
             icon="search"
             inputMode="search"
             autoCorrect={false}

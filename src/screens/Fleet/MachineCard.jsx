@@ -45,7 +45,7 @@ function MachineCard({ machineId }) {
           </MutedText>
           <Icon name={facts.energyIcon} />
           <Text variant="labelMedium">
-            <MutedText>Fuel </MutedText>
+            <MutedText>Energy </MutedText>
             {facts.energy}
           </Text>
         </View>

@@ -2,10 +2,11 @@ import { connectionOf } from '@swathline/domain/connection.js';
 import { isLowOnEnergy } from '@swathline/domain/energy.js';
 import { systemLevel, SYSTEMS } from '@swathline/domain/systems.js';
 import { ALERT_TYPE_LABELS, SYSTEM_LABELS } from '../../constants/labels.js';
-import { isUnconfirmed, selfPauseReason } from '../../utils/machineFacts.js';
+import { isUnconfirmed, overdueStop, selfPauseReason } from '../../utils/machineFacts.js';
 
-function unconfirmedStop(machine, { emergencyStops }) {
-  const unanswered = machine.unconfirmedStop || isUnconfirmed(emergencyStops[machine.id], machine);
+function unconfirmedStop(machine, { emergencyStops, now }) {
+  const unanswered =
+    overdueStop(machine, now) || isUnconfirmed(emergencyStops[machine.id], machine);
   return unanswered && 'Emergency Stop is not confirmed';
 }
 
@@ -30,9 +31,9 @@ const lowEnergy = (machine) =>
 const NEEDS = [
   { tone: 'fault', reasonFor: unconfirmedStop },
   { tone: 'fault', reasonFor: silentAtWork },
+  { tone: 'fault', reasonFor: systemFault },
   { tone: 'warning', reasonFor: pausedItself },
   { tone: 'warning', reasonFor: latched },
-  { tone: 'fault', reasonFor: systemFault },
   { tone: 'warning', reasonFor: lowEnergy },
 ];
 

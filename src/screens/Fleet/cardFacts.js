@@ -5,6 +5,7 @@ import { formatPercent } from '../../utils/format.js';
 import { attentionFor } from './attention.js';
 
 function energyIcon(energyPct) {
+  if (energyPct === null) return 'help-circle-outline';
   if (energyPct > 75) return 'battery-full';
   return energyPct >= LOW_ENERGY_PCT ? 'battery-half' : 'battery-dead';
 }

@@ -3,6 +3,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { markerOf } from '../../utils/machineFacts.js';
 import { attentionFor } from './attention.js';
 
+// A field comes with its whole route, and among more than these each would be a speck.
+const MOST_MAPPED_FIELDS = 12;
+
 /**
  * A selector that walks the whole fleet. It runs again each second and when a mission or the fleet
  * itself changes, but not for every point from every machine.
@@ -49,6 +52,13 @@ export const selectOnlineCount = fleetWide(
 export const selectMarkers = fleetWide((machines, { now }) =>
   machines.flatMap((machine) => markerOf(machine, hasLivePosition(machine, now))),
 );
+
+/** One current mission for each field that the map should draw. */
+export const selectMappedMissions = fleetWide((machines, { missions }) => {
+  const current = machines.flatMap(({ currentMissionId }) => missions[currentMissionId] ?? []);
+  const byField = new Map(current.map((mission) => [mission.fieldId, mission]));
+  return byField.size > MOST_MAPPED_FIELDS ? [] : [...byField.values()];
+});
 
 /** By machine id, the words that a search can find it by. */
 export const selectSearchTexts = fleetWide((machines, { missions }) =>

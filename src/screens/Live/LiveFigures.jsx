@@ -13,8 +13,11 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useConnection, useHasLivePosition } from '../../hooks/useMachine.js';
 import { useNow } from '../../hooks/useNow.js';
-import { formatDuration, formatMoment, formatPercent } from '../../utils/format.js';
+import { formatDuration, formatMoment, formatPercent, formatTime } from '../../utils/format.js';
 import { NO_VALUE } from '../../utils/units.js';
+
+// This near, a time needs no date even if it is past midnight.
+const HALF_DAY_MS = 12 * 3_600_000;
 
 export default function LiveFigures({ mission, machine }) {
   const now = useNow();
@@ -25,14 +28,15 @@ export default function LiveFigures({ mission, machine }) {
   const { state, startedAt, endedAt, totalAreaHa } = mission;
   const percent = progressPct(mission, machine);
 
+  const finishAt = endedAt ?? etaAt(mission, machine, now);
+  const finish =
+    Math.abs(finishAt - now) < HALF_DAY_MS ? formatTime(finishAt) : formatMoment(finishAt, now);
+
   const reading = (measure, metric) =>
     live ? { value: measure.number(metric), unit: measure.unit } : { value: NO_VALUE };
   const figures = [
     { label: 'Elapsed', value: formatDuration(startedAt && (endedAt ?? now) - startedAt) },
-    {
-      label: endedAt ? 'Ended' : 'Est. finish',
-      value: formatMoment(endedAt ?? etaAt(mission, machine, now), now),
-    },
+    { label: endedAt ? 'Ended' : 'Est. finish', value: finish },
     { label: 'Speed', ...reading(format.speed, machine.speedKmh) },
     { label: 'Cross-track', ...reading(format.offset, Math.abs(machine.crossTrackCm)) },
   ];
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
+    rowGap: 4,
   },
   area: { flexGrow: 1 },
   badges: { flexDirection: 'row', gap: 6 },

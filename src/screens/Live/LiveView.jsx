@@ -23,7 +23,7 @@ export default function LiveView({ mission, machine }) {
   const records = { mission, machine };
 
   return (
-    <MapLayout map={<MachineMap {...records} operator={fix?.position} />} minMapHeight={96}>
+    <MapLayout map={<MachineMap {...records} operator={fix?.position} />} minMapHeight={112}>
       <ConnectionNotice machine={machine} />
       <LiveFigures {...records} />
       {selfPauseReason(mission) ? <PauseReview {...records} /> : null}

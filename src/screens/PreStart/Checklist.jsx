@@ -23,6 +23,8 @@ import Verdict from './Verdict.jsx';
 /** Back from Live mission leads to the machine, not through the steps that started it. */
 function showLive(navigation, machineId, missionId) {
   navigation.reset({
+    ...navigation.getState(),
+    index: 2,
     routes: [
       { name: 'Fleet' },
       { name: 'Machine', params: { machineId } },

@@ -21,7 +21,7 @@ function verdictOf({ checks, clearance, reachable }) {
     return { tone: 'info', icon: 'cloud-upload', title: 'Sending the route', detail };
   }
   if (clearance.result === 'block') {
-    const { detail } = clearance;
+    const detail = `The machine is ready. ${clearance.detail}.`;
     return { tone: 'warning', icon: 'people', title: 'Confirm the area is clear', detail };
   }
   const detail = warnings ? `With ${formatCount(warnings, 'warning')}` : 'Every check has passed';

@@ -1,10 +1,10 @@
 import { formatRange } from '../../utils/format.js';
 
 const DETAILS = {
-  clear: (range) => `You are ${range} from the machine`,
-  tooClose: (range) => `You may be too close: about ${range} from the machine`,
-  tooFar: (range) => `You are ${range} away, too far to see around the machine`,
-  unknown: () => 'This phone cannot tell how far away you are',
+  clear: (range) => `You are ${range} away`,
+  tooClose: (range) => `You may be too close: about ${range} away`,
+  tooFar: (range) => `You are ${range} away, too far to see who is near`,
+  unknown: () => 'This phone cannot tell where you are',
 };
 
 /** The checklist's row for `operatorDistance`, which a confirmation by hand also passes. */

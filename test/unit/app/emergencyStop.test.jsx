@@ -59,8 +59,17 @@ test('an unanswered Emergency Stop points to the physical stop and can be sent a
   expect(actions.emergencyStop).toHaveBeenCalledWith('tractor');
 });
 
+test('the warning stands until the machine reports a latch after the stop was sent', async () => {
+  const machines = [aMachine({ estopLatched: true, lastSeenAt: NOW - 600_000 })];
+  const { actions, change } = await show({ machines, emergencyStops: UNANSWERED });
+  expect(button('Send again')).toBeVisible();
+  change('machines', 'tractor', { lastSeenAt: NOW + 9000 });
+  expect(screen.getByText('Emergency Stop is latched')).toBeVisible();
+  expect(actions.dismissEmergencyStop.mock.calls).toEqual([['tractor']]);
+});
+
 test("a viewer sees a colleague's unconfirmed stop, but has no button at all", async () => {
-  const unconfirmedStop = { sentAt: NOW, by: 'Night operator' };
+  const unconfirmedStop = { sentAt: NOW - 3000, by: 'Night operator' };
   await show({ role: 'viewer', machines: [aMachine({ unconfirmedStop })] });
   expect(screen.getByText(/Night operator sent it .* Use the physical stop/)).toBeVisible();
   expect(screen.queryByRole('button')).toBeNull();

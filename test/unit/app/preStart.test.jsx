@@ -96,7 +96,7 @@ test('without a location the operator confirms by hand, anew after a try or a st
 
 test('an operator standing 50 m away needs no confirmation', async () => {
   await show({}, standingAt(50));
-  expect(screen.getByText('You are 50 m from the machine')).toBeVisible();
+  expect(screen.getByText('You are 50 m away')).toBeVisible();
   expect(confirmation()).toBeNull();
   expect(button('Start')).toBeEnabled();
 });
