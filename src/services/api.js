@@ -15,12 +15,15 @@ function explain(cause) {
   throw refused ? new Error(cause.details.sentence, { cause }) : unanswered(cause);
 }
 
-export function createApi(app, functionsUrl, tokenAtHand) {
+export function createApi(app, functionsUrl, { tokenAtHand, tokenReady }) {
   const functions = getFunctions(app, functionsUrl);
 
   return {
     async call(name, data, timeout = CALL_TIMEOUT_MS) {
-      const request = httpsCallable(functions, name, { timeout })(data).catch(explain);
+      // Left to itself, Firebase would wait a minute for a token and then still send the call.
+      const request = within(timeout, tokenReady())
+        .then(() => httpsCallable(functions, name, { timeout })(data))
+        .catch(explain);
       return (await within(timeout, request)).data;
     },
 

@@ -36,6 +36,11 @@ export function createAuth(auth, signOnProviderId) {
     /** The last ID token, for a request that must not wait for a new one. */
     tokenAtHand: () => token,
 
+    async tokenReady() {
+      await auth.authStateReady();
+      await auth.currentUser?.getIdToken();
+    },
+
     /** Calls `onUser` with `{ id, email }` or null, at start and with every new token. */
     watchUser(onUser) {
       const renew = () => auth.currentUser?.getIdToken(true).catch(() => {});

@@ -7,7 +7,7 @@ export function connectBackend({ app, auth, functionsUrl, signOnProviderId }) {
   const account = createAuth(auth, signOnProviderId);
   return {
     auth: account,
-    api: createApi(app, functionsUrl, account.tokenAtHand),
+    api: createApi(app, functionsUrl, account),
     profile: createProfile(app),
   };
 }
