@@ -1,6 +1,5 @@
-// A large fleet reports hundreds of times a second. Its changes reach the screens in batches this
-// far apart per machine: at once for a few machines, four times a second for 500.
-const GAP_MS_PER_MACHINE = 0.5;
+// A large fleet's changes come in bursts, and the screens hear of them at most once a frame.
+const FRAME_MS = 16;
 
 const byName = new Intl.Collator(undefined, { numeric: true });
 
@@ -35,7 +34,7 @@ export function createFleet({ get, set, onReset }) {
     gap = null;
     if (!waiting.size) return;
     flush();
-    gap = setTimeout(flushAndRest, get().machineIds.length * GAP_MS_PER_MACHINE);
+    gap = setTimeout(flushAndRest, FRAME_MS);
   }
 
   return {

@@ -1,5 +1,6 @@
 import { mayUseMachine } from '@swathline/domain/access.js';
 import { watch, watchQuery } from '../../models/database.js';
+import { createBursts } from './bursts.js';
 import { createMachineFeed } from './machineFeed.js';
 
 /**
@@ -8,19 +9,21 @@ import { createMachineFeed } from './machineFeed.js';
  */
 export function watchFleet({ farm, member }, { send, onFleet, fail }) {
   const watched = new Map();
+  const bursts = createBursts(send, () => watched.size);
   let handles = 0;
   let announced = false;
 
   function announce() {
     if (announced || [...watched.values()].some(({ live }) => !live)) return;
     announced = true;
+    bursts.flush();
     onFleet([...watched.keys()]);
   }
 
   function update(entry, documents) {
     const { machine, live, feed } = Object.assign(entry, documents);
     const message = live && feed(machine, live);
-    if (message) send(message);
+    if (message) bursts.add(message);
   }
 
   function add(machine) {
@@ -51,5 +54,6 @@ export function watchFleet({ farm, member }, { send, onFleet, fail }) {
   return () => {
     stop();
     for (const entry of watched.values()) entry.stop();
+    bursts.flush();
   };
 }
