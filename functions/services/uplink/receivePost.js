@@ -67,8 +67,11 @@ async function applyPost(visit, post) {
 /** Stores one post of a kit, whole or not at all, and gives the reply. */
 export function receivePost(kit, body) {
   const post = readPost(body);
+  // An ack usually comes with a change to the mission, so that is read in the same trip.
+  const changing =
+    post.acks.length && post.state?.mission ? [kit.farm.mission(post.state.mission.id)] : [];
   return transact(async (tx) => {
-    const visit = await beginVisit(tx, kit.farm, kit.machineId);
+    const visit = await beginVisit(tx, kit.farm, kit.machineId, changing);
     assertKit(visit.machine, kit);
     const limited = overRate(visit, post.acks);
     if (!limited) await applyPost(visit, post);

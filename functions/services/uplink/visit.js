@@ -4,8 +4,8 @@ import { machineDocs } from '../../models/machines.js';
  * Reads a machine's documents for the steps of one change to share. The steps alter `live` in
  * place, and collect in `events` whatever should become an alert.
  */
-export async function beginVisit(tx, farm, machineId) {
-  const [machine, live, mailbox] = await tx.read(...machineDocs(farm, machineId));
+export async function beginVisit(tx, farm, machineId, neededLater = []) {
+  const [machine, live, mailbox] = await tx.read(...machineDocs(farm, machineId), ...neededLater);
   return {
     tx,
     farm,
