@@ -51,7 +51,8 @@ export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCras
   }
 
   function take(stream, event) {
-    expectWithin(stream, SILENCE_MS);
+    // Heartbeats alone do not keep up a stream whose opening has stalled.
+    if (stream === current || !event.serverTime) expectWithin(stream, SILENCE_MS);
     if (event.serverTime) {
       // Only a stream that lasts resets the back-off, so one that fails at once cannot spin.
       failures = 0;
