@@ -4,6 +4,8 @@ import FuelForecast from '../../components/FuelForecast.jsx';
 import MachineMap from '../../components/MachineMap.jsx';
 import MapLayout from '../../components/MapLayout.jsx';
 import Notice from '../../components/Notice.jsx';
+import SystemTiles from '../../components/SystemTiles.jsx';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useOperatorFix } from '../../hooks/useOperatorFix.js';
 import { selfPauseReason } from '../../utils/machineFacts.js';
 import LiveFigures from './LiveFigures.jsx';
@@ -20,6 +22,7 @@ const OUTCOMES = {
 
 export default function LiveView({ mission, machine }) {
   const fix = useOperatorFix();
+  const wide = useIsWide();
   const records = { mission, machine };
 
   return (
@@ -32,6 +35,7 @@ export default function LiveView({ mission, machine }) {
       ) : (
         <Notice {...OUTCOMES[mission.state]} message={mission.lastError} />
       )}
+      {wide ? <SystemTiles machineId={machine.id} /> : null}
     </MapLayout>
   );
 }

@@ -2,11 +2,11 @@ import ConnectionNotice from '../../components/ConnectionNotice.jsx';
 import Heading from '../../components/Heading.jsx';
 import MachineMap from '../../components/MachineMap.jsx';
 import MapLayout from '../../components/MapLayout.jsx';
+import SystemTiles from '../../components/SystemTiles.jsx';
 import { useMachine, useMission } from '../../hooks/useMachine.js';
 import { useOperatorFix } from '../../hooks/useOperatorFix.js';
 import CurrentMission from './CurrentMission.jsx';
 import MachineVitals from './MachineVitals.jsx';
-import SystemTiles from './SystemTiles.jsx';
 
 export default function MachineOverview({ machineId, navigation }) {
   const machine = useMachine(machineId);
@@ -24,10 +24,7 @@ export default function MachineOverview({ machineId, navigation }) {
       />
       <MachineVitals machine={machine} fix={fix} />
       <Heading>Systems</Heading>
-      <SystemTiles
-        machineId={machineId}
-        onOpen={(system) => navigation.navigate('System', { machineId, system })}
-      />
+      <SystemTiles machineId={machineId} />
     </MapLayout>
   );
 }

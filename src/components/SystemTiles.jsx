@@ -1,14 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { systemLevel, SYSTEMS } from '@swathline/domain/systems.js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import Card from '../../components/Card.jsx';
-import IconDisc from '../../components/IconDisc.jsx';
-import StatusBadge from '../../components/StatusBadge.jsx';
-import { LEVEL_LABELS, SYSTEM_LABELS } from '../../constants/labels.js';
-import { GAP } from '../../constants/layout.js';
-import { useAppState } from '../../hooks/useApp.js';
+import Card from './Card.jsx';
+import IconDisc from './IconDisc.jsx';
+import StatusBadge from './StatusBadge.jsx';
+import { LEVEL_LABELS, SYSTEM_LABELS } from '../constants/labels.js';
+import { GAP } from '../constants/layout.js';
+import { useAppState } from '../hooks/useApp.js';
 
-function Tile({ machineId, system, onOpen }) {
+function Tile({ machineId, system }) {
+  const navigation = useNavigation();
   const level = useAppState((state) => systemLevel(state.machines[machineId], system, state.now));
   const { label, icon } = SYSTEM_LABELS[system];
   const status = LEVEL_LABELS[level];
@@ -16,7 +18,7 @@ function Tile({ machineId, system, onOpen }) {
   return (
     <Card
       aria-label={`${label}: ${status.label}`}
-      onPress={() => onOpen(system)}
+      onPress={() => navigation.navigate('System', { machineId, system })}
       style={styles.tile}
     >
       <IconDisc icon={icon} tone={status.tone} solid />
@@ -26,11 +28,11 @@ function Tile({ machineId, system, onOpen }) {
   );
 }
 
-export default function SystemTiles(props) {
+export default function SystemTiles({ machineId }) {
   return (
     <View style={styles.grid}>
       {SYSTEMS.map((system) => (
-        <Tile key={system} system={system} {...props} />
+        <Tile key={system} system={system} machineId={machineId} />
       ))}
     </View>
   );
