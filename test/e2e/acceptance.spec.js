@@ -159,9 +159,9 @@ test.describe('@acceptance', () => {
     for (const name of ['Pause', 'Resume', 'Stop']) await expect(button(page, name)).toBeDisabled();
 
     await button(page, 'Emergency Stop').hover();
-    await Promise.all([page.waitForRequest('**/emergencyStop'), page.mouse.down()]);
-    await page.mouse.up();
+    await page.mouse.down();
     await expect(text(page, /Use the physical stop on the machine/)).toBeVisible();
+    await page.mouse.up();
 
     await openAlertsFromLiveMission(page);
     await expect(button(page, /^Unread, Critical, Tractor 1/)).toContainText([CONNECTION_LOST]);

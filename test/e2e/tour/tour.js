@@ -22,11 +22,7 @@ async function open(page, { at, act, shows }) {
 
 /** Runs `look` by day and by night, switched as the device's own setting would. */
 async function inBothThemes(page, look) {
-  const ground = () =>
-    page
-      .locator('#root [style*="background-color"]')
-      .first()
-      .evaluate(({ style }) => style.backgroundColor);
+  const ground = () => page.getByRole('main').evaluate(({ style }) => style.backgroundColor);
 
   async function switchTo(colorScheme) {
     const before = await ground();
