@@ -1,3 +1,5 @@
+import { parseTypedNumber } from '@swathline/domain/typedNumber.js';
+
 const METRES_PER_FOOT = 0.3048;
 const KM_PER_MILE = 1.609344;
 const HECTARES_PER_ACRE = 0.40468564224;
@@ -18,12 +20,6 @@ const QUANTITIES = {
 
 const INPUT_DIGITS = 2;
 export const NO_VALUE = '—';
-
-/** Reads a typed number, with a decimal comma or point. NaN for anything else. */
-export function parseNumber(text) {
-  const plain = String(text).trim().replace(',', '.');
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
-}
 
 function measure(quantity, units) {
   const { size = 1, zero = 0 } = units === 'imperial' ? quantity : {};
@@ -46,8 +42,8 @@ function measure(quantity, units) {
     toInput,
     /** Typed text as a metric value. Text that still shows `stored` gives it back exactly. */
     fromInput(text, stored) {
-      const typed = parseNumber(text);
-      return typed === parseNumber(toInput(stored)) ? stored : (typed - zero) * size;
+      const typed = parseTypedNumber(text);
+      return typed === parseTypedNumber(toInput(stored)) ? stored : (typed - zero) * size;
     },
     /** Metric limits as shown, rounded inwards so that typing either one is valid. */
     limits({ min, max }) {

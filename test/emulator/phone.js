@@ -12,11 +12,15 @@ import { until } from './until.js';
  * the functions. Handing in the `device` of an earlier phone is opening the app on it again.
  */
 export async function openPhone(login, { base = process.env.FUNCTIONS_URL, device } = {}) {
-  const { GCLOUD_PROJECT, FIREBASE_AUTH_EMULATOR_HOST, FIRESTORE_EMULATOR_HOST } = process.env;
-  const app = initializeApp({ apiKey: 'local', projectId: GCLOUD_PROJECT }, randomUUID());
+  const app = initializeApp(
+    { apiKey: 'local', projectId: process.env.GCLOUD_PROJECT },
+    randomUUID(),
+  );
   const auth = initializeAuth(app);
-  const [host, port] = FIRESTORE_EMULATOR_HOST.split(':');
-  connectAuthEmulator(auth, `http://${FIREBASE_AUTH_EMULATOR_HOST}`, { disableWarnings: true });
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  connectAuthEmulator(auth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, {
+    disableWarnings: true,
+  });
   connectFirestoreEmulator(getFirestore(app), host, Number(port));
 
   const backend = connectBackend({ app, auth, functionsUrl: base });

@@ -2,19 +2,14 @@ import {
   areaPaths,
   booleanOpWithPolyTree,
   ClipType,
-  EndType,
   FillRule,
-  inflatePaths,
   isPositive,
-  JoinType,
   PolyTree64,
 } from 'clipper2-ts';
 import { frameAt } from './frame.js';
 
 /** Clipper works in whole numbers, so the plane's unit is the millimetre. */
 export const UNITS_PER_M = 1000;
-
-const ARC_TOLERANCE = 0.02 * UNITS_PER_M;
 
 const toEightDecimals = (degrees) => Math.round(degrees * 1e8) / 1e8;
 const childrenOf = (node) => Array.from({ length: node.count }, (_, index) => node.child(index));
@@ -58,9 +53,5 @@ export function planeAt(origin) {
     },
   };
 }
-
-/** The region that an implement sweeps along open paths: flat ends, round bends. */
-export const sweep = (paths, widthM) =>
-  inflatePaths(paths, (widthM * UNITS_PER_M) / 2, JoinType.Round, EndType.Butt, 2, ARC_TOLERANCE);
 
 export const regionAreaHa = (region) => Math.abs(areaPaths(region)) / UNITS_PER_M ** 2 / 10_000;

@@ -2,18 +2,19 @@ import { SPEED_KMH, WIDTH_M } from '@swathline/domain/missionConfig.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeValue } from '../../../src/utils/systemValues.js';
-import { measuresIn, parseNumber } from '../../../src/utils/units.js';
+import { parseTypedNumber } from '@swathline/domain/typedNumber.js';
+import { measuresIn } from '../../../src/utils/units.js';
 
 const metric = measuresIn('metric');
 const imperial = measuresIn('imperial');
 
 test('7,5 and 7.5 are the same number, with or without spaces', () => {
-  assert.deepEqual(['7,5', ' 7.5 ', '7.50'].map(parseNumber), [7.5, 7.5, 7.5]);
+  assert.deepEqual(['7,5', ' 7.5 ', '7.50'].map(parseTypedNumber), [7.5, 7.5, 7.5]);
 });
 
 test('text that is not plainly a number is never guessed at', () => {
   for (const text of ['', ' ', 'fast', '7 5', '7,5,1', '1e3', '0x10', '8 km/h']) {
-    assert.ok(Number.isNaN(parseNumber(text)), text);
+    assert.ok(Number.isNaN(parseTypedNumber(text)), text);
     assert.ok(Number.isNaN(metric.speed.fromInput(text, null)), text);
   }
 });

@@ -1,4 +1,5 @@
-import { planeAt, regionAreaHa, sweep } from '@swathline/domain/geometry/plane.js';
+import { planeAt, regionAreaHa } from '@swathline/domain/geometry/plane.js';
+import { sweep } from '../trail/sweep.js';
 import { difference, FillRule, intersect } from 'clipper2-ts';
 
 /** What a route covers, by polygon clipping: a method that neither planning nor its check uses. */

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { planeAt, regionAreaHa, sweep } from '@swathline/domain/geometry/plane.js';
+import { planeAt, regionAreaHa } from '@swathline/domain/geometry/plane.js';
 import { drawTrail } from '@swathline/domain/trail/drawing.js';
 import { outlineOf } from '@swathline/domain/trail/piece.js';
 import { decodePoints, encodePoints } from '@swathline/domain/trail/pointCodec.js';
 import fc from 'fast-check';
 import { at, drive, inPieces, ORIGIN, passes, pointAt } from './drives.js';
 import { assertNear, drawn, furthestOffM, loggedDrive, NEEDS_FIELD_DATA } from './measures.js';
+import { sweep } from './sweep.js';
 
 fc.configureGlobal({ seed: 7, numRuns: 200 });
 
