@@ -1,6 +1,7 @@
 // The fault campaign: `npm run chaos -- --seed 1 --runs 1000`. With `--without expiry` or
 // `--without duplicate` the kit lacks that check, and the campaign must fail.
 
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { exitWith, SetupProblem } from '../emulator/setupProblem.js';
 import { startStack } from '../emulator/stack.js';
@@ -10,7 +11,8 @@ const { values } = parseArgs({
   options: {
     seed: { type: 'string', default: '1' },
     runs: { type: 'string', default: '40' },
-    together: { type: 'string', default: '40' },
+    // More than a core can carry would add delays that outlast the healing of the links.
+    together: { type: 'string', default: String(Math.min(40, 10 * availableParallelism())) },
     without: { type: 'string', multiple: true, default: [] },
   },
 });
@@ -20,6 +22,8 @@ if (![seed + 1, runs, together].every((number) => Number.isInteger(number) && nu
 }
 
 const stack = await startStack().catch(exitWith);
+const { FIRESTORE_EMULATOR_HOST: host, GCLOUD_PROJECT: project } = stack.env;
+const allDocuments = `http://${host}/emulator/v1/projects/${project}/databases/(default)/documents`;
 const outcomes = { acked: 0, rejected: 0, timeout: 0 };
 let failed = 0;
 for (let done = 0; done < runs;) {
@@ -34,6 +38,7 @@ for (let done = 0; done < runs;) {
     console.log(failureReport(scene));
   }
   done += scenarios.length;
+  await fetch(allDocuments, { method: 'DELETE' });
   const commands = Object.entries(outcomes).map(([status, count]) => `${count} ${status}`);
   console.log(`${done} of ${runs} scenarios run; commands: ${commands.join(', ')}`);
 }
