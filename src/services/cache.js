@@ -10,6 +10,11 @@ const SCHEMA = `
   PRAGMA user_version = 1;
   PRAGMA secure_delete = ON;`;
 
+const SHOWN_ON_FLEET = `rowid IN (
+  SELECT rowid FROM records WHERE kind IN ('about', 'machines')
+  UNION ALL SELECT rowid FROM records WHERE kind = 'missions' AND id IN
+    (SELECT json ->> 'currentMissionId' FROM records WHERE kind = 'machines'))`;
+
 async function openCache() {
   const database = await openDatabaseAsync('swathline.db');
   await database.execAsync(SCHEMA);
@@ -35,16 +40,20 @@ export function createCache() {
       JSON.stringify(rows),
     );
 
+  const loadWhere = (condition) =>
+    inTurn(async (database) => {
+      const kinds = await database.getAllAsync(
+        `SELECT kind, group_concat(json) AS records FROM records WHERE ${condition} GROUP BY kind`,
+      );
+      return Object.fromEntries(kinds.map((row) => [row.kind, JSON.parse(`[${row.records}]`)]));
+    }, {});
+
   return {
     /** Every record but the routes, as lists by kind. */
-    load: () =>
-      inTurn(async (database) => {
-        const kinds = await database.getAllAsync(
-          'SELECT kind, group_concat(json) AS records FROM records WHERE kind <> ? GROUP BY kind',
-          ROUTES,
-        );
-        return Object.fromEntries(kinds.map((row) => [row.kind, JSON.parse(`[${row.records}]`)]));
-      }, {}),
+    load: () => loadWhere(`kind <> '${ROUTES}'`),
+
+    /** The same for only what Fleet shows, which does not grow with the seasons. */
+    loadFleet: () => loadWhere(SHOWN_ON_FLEET),
 
     /** Stores `[kind, id, record]` rows, where a null record deletes. Gives whether it worked. */
     save: (rows) => inTurn((database) => write(database, rows).then(() => true), false),

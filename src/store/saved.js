@@ -53,24 +53,32 @@ export function createSaved(core, { fleet, records }) {
     return state;
   }
 
+  /** Shows the fleet and then the history, unless they are another user's or the server was quicker. */
+  async function showCached() {
+    const first = await core.ifStillWanted(services.cache.loadFleet());
+    const { userId, offset, syncedAt, ...about } = first.about?.[0] ?? {};
+    if (userId !== get().user.id || get().loaded) return services.cache.clear();
+    time.offset = offset;
+    records.take('missions', first.missions ?? []);
+    const machines = (first.machines ?? []).map((machine) => ({ ...machine, fromCache: true }));
+    fleet.replace(Object.keys(byId(machines)), machines);
+    set({ ...about, loaded: true, now: time.now() });
+
+    const cached = await core.ifStillWanted(services.cache.load());
+    for (const kind of RECORD_KINDS) records.take(kind, cached[kind] ?? []);
+    if (cached.about && !get().syncedAt) set({ syncedAt, historyLoaded: syncedAt > 0 });
+    written = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, byId(cached[kind])]));
+    written.machines = byId(machines);
+  }
+
   return {
     save,
 
-    /** Shows what the cache holds, unless it is another user's or the server was quicker. */
-    async restore() {
+    restore() {
       busy = true;
-      const cached = await core.ifStillWanted(services.cache.load()).finally(() => {
+      return showCached().finally(() => {
         busy = false;
       });
-      const { userId, offset, ...about } = cached.about?.[0] ?? {};
-      if (userId !== get().user.id || get().loaded) return services.cache.clear();
-      time.offset = offset;
-      for (const kind of RECORD_KINDS) records.take(kind, cached[kind] ?? []);
-      const machines = (cached.machines ?? []).map((machine) => ({ ...machine, fromCache: true }));
-      fleet.replace(Object.keys(byId(machines)), machines);
-      set({ ...about, loaded: true, historyLoaded: about.syncedAt > 0, now: time.now() });
-      written = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, byId(cached[kind])]));
-      written.machines = get().machines;
     },
 
     /** Saves as things change, until the returned function is called. */

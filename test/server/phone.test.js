@@ -54,7 +54,14 @@ describe('on a phone', { concurrency: true }, () => {
   });
 
   test('a cache that never answers does not block the app', async (t) => {
-    const cache = { load: never, save: never, loadRoute: never, saveRoute: never, clear: never };
+    const cache = {
+      loadFleet: never,
+      load: never,
+      save: never,
+      loadRoute: never,
+      saveRoute: never,
+      clear: never,
+    };
     const { phone, mission } = await setUp(t, { ...makeDevice(), cache });
     assert.equal((await phone.actions.loadRoute(mission)).boundary.length, 1);
   });

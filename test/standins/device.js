@@ -9,6 +9,9 @@ function memoryCache() {
       for (const [kind, , record] of rows.values()) if (record) (kinds[kind] ??= []).push(record);
       return structuredClone(kinds);
     },
+    loadFleet() {
+      return this.load();
+    },
     async save(changes) {
       for (const row of changes) rows.set(`${row[0]}/${row[1]}`, row);
       return true;
