@@ -31,7 +31,8 @@ export function applyDelta(before, delta = 0) {
   if (typeof delta === 'number') return tidy(before + delta);
   if (!Array.isArray(delta)) return delta.to;
   if (Array.isArray(before)) return before.map((item, index) => applyDelta(item, delta[index]));
-  return Object.fromEntries(
-    Object.entries(before).map(([key, value], index) => [key, applyDelta(value, delta[index])]),
-  );
+  const after = { ...before };
+  const keys = Object.keys(before);
+  delta.forEach((change, index) => (after[keys[index]] = applyDelta(before[keys[index]], change)));
+  return after;
 }
