@@ -38,7 +38,10 @@ for (let done = 0; done < runs;) {
     console.log(failureReport(scene));
   }
   done += scenarios.length;
+  // Each wave starts empty, with no request of the last one under way.
+  await stack.killFunctions();
   await fetch(allDocuments, { method: 'DELETE' });
+  await stack.startFunctions();
   const commands = Object.entries(outcomes).map(([status, count]) => `${count} ${status}`);
   console.log(`${done} of ${runs} scenarios run; commands: ${commands.join(', ')}`);
 }

@@ -36,6 +36,14 @@ async function killMidCommand(stack, scenes) {
   scenes.forEach(({ note }) => note('the server is back'));
 }
 
+function noteScreen({ machine, note }, { name, phone }) {
+  const { link, machines, missions } = phone.state();
+  const { currentMissionId, stopCount, lastSeenAt } = machines[machine.id];
+  const states = Object.values(missions).map(({ state }) => state);
+  const shown = { link, ageMs: Date.now() - lastSeenAt, currentMissionId, stopCount, states };
+  note(`${name} shows ${JSON.stringify(shown)}`);
+}
+
 async function healAndAgree(scene) {
   const deadline = Date.now() + AGREE_WITHIN_MS;
   const owed = [...scene.facts.point];
@@ -51,7 +59,10 @@ async function healAndAgree(scene) {
     return what && `the server differed from the machine in ${what}`;
   };
   for (let found = await disagreement(); found; found = await disagreement()) {
-    if (Date.now() >= deadline) return scene.violate(`10 s after healing, ${found}`);
+    if (Date.now() >= deadline) {
+      scene.operators.forEach((operator) => noteScreen(scene, operator));
+      return scene.violate(`10 s after healing, ${found}`);
+    }
     await sleep(Math.min(200, deadline - Date.now()));
   }
 }
