@@ -62,6 +62,8 @@ export function createTrails({ get, setIn, call }) {
     follower.machine = machine;
 
     const trail = get().trails[missionId];
+    // A fetch that overtook the stream has brought these points already, in a sealed piece.
+    if (machine.pieceCount < trail?.pieceCount) return;
     const open = trail && appended(trail.open, own);
     if (open !== trail?.open) setIn('trails', missionId, { ...trail, open });
     if (!trail || isBehind(missionId, machine)) fetchMissing(missionId, follower);
