@@ -3,7 +3,7 @@
 import express from 'express';
 import * as functions from '../../functions/index.js';
 import { reportReady } from './child.js';
-import './mendCommits.js';
+import './mendListeners.js';
 import { serve } from './ports.js';
 import { FUNCTIONS_PATH } from './project.js';
 

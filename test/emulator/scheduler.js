@@ -2,7 +2,7 @@
 
 import { watchConnections, writeReports } from '../../functions/index.js';
 import { reportReady } from './child.js';
-import './mendCommits.js';
+import './mendListeners.js';
 
 function fire() {
   for (const schedule of [watchConnections, writeReports]) {
