@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { SetupProblem } from '../test/emulator/setupProblem.js';
@@ -21,7 +22,8 @@ const env = {
 export async function exportProject(project, flags) {
   const folder = join(project, '.cache', randomUUID());
   process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
-  const args = [CLI, 'export', '--output-dir', folder, ...flags];
+  const workers = ['--max-workers', availableParallelism()];
+  const args = [CLI, 'export', '--output-dir', folder, ...workers, ...flags];
   await promisify(execFile)(process.execPath, args, { cwd: project, env });
   return folder;
 }
