@@ -1,5 +1,5 @@
 import { COMMAND_TIMEOUT_MS, movesMachine, whyNotMove } from '@swathline/domain/commands.js';
-import { watch } from '../models/database.js';
+import { read, watch } from '../models/database.js';
 import { holding, machineDocs } from '../models/machines.js';
 import { putCommand, takeExpiredCommands, waitingIn } from '../models/mailboxes.js';
 import { changeMission } from '../models/missions.js';
@@ -9,6 +9,7 @@ import { assertFound } from './guards.js';
 
 // An Emergency Stop is repeated every second, so each request waits only for its own turn.
 const ESTOP_WAIT_MS = 1000;
+const LOOK_EVERY_MS = 1500;
 
 /** A command's outcome at `now`. A late ack can still turn a timeout into an answer. */
 export const outcomeOf = ({ status, reason, expiresAt }, now) => ({
@@ -86,12 +87,15 @@ function issueStop(caller, { id, machineId, kind, missionId }) {
 /** The command's record once it is answered, or null after `waitMs`. */
 function answerTo(ref, waitMs) {
   let stop;
-  let timer;
+  let timers;
   return new Promise((resolve, reject) => {
-    timer = setTimeout(resolve, waitMs, null);
-    stop = watch(ref, (record) => record && record.status !== 'pending' && resolve(record), reject);
+    const take = (record) => record && record.status !== 'pending' && resolve(record);
+    // A listener that stalls must not turn an ack into "No response".
+    const look = () => read(ref).then(([record]) => take(record), reject);
+    timers = [setTimeout(resolve, waitMs, null), setInterval(look, LOOK_EVERY_MS)];
+    stop = watch(ref, take, reject);
   }).finally(() => {
-    clearTimeout(timer);
+    timers.forEach(clearTimeout);
     stop();
   });
 }
