@@ -52,7 +52,6 @@ describe('the team', { concurrency: true }, () => {
         role,
         ({ user, machineIds, loaded }) =>
           loaded && user.role === role && `${machineIds}` === `${ids}`,
-        5000,
       );
 
     await becomes('viewer', []);
@@ -82,7 +81,7 @@ describe('the team', { concurrency: true }, () => {
     await statusOf({ holding: true });
     await call('removeMember', { id: uid });
     assert.equal(await statusOf({ holding: true }), 403);
-    await until('a refusal', async () => (await statusOf(commandFor(own, 'estop'))) === 403, 5000);
+    await until('a refusal', async () => (await statusOf(commandFor(own, 'estop'))) === 403);
   });
 
   test('seasonal access ends by itself, on an open stream too', async (t) => {

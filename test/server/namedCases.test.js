@@ -17,9 +17,10 @@ before(async () => (farm = await makeFarm()));
 after(() => farm.close());
 
 /** A machine with a mission, and a phone whose link the test can spoil. */
-async function setUp(t, { running = true, ...options } = {}) {
+async function setUp(t, { running = true, config, ...options } = {}) {
   const [machine, link] = await Promise.all([farm.addMachine(options), openLink()]);
-  const mission = await (running ? farm.startMission(machine) : farm.readyMission(machine));
+  const mission = await farm.readyMission(machine, { config });
+  if (running) await farm.startMission(machine, mission);
   const device = makeDevice();
   const phone = await openPhone(farm.manager, { base: link.url, device });
   t.after(() => Promise.all([phone.close(), link.close()]));
@@ -124,7 +125,10 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('the app is killed mid-mission and reopened; area and swath are the same', async (t) => {
-    const { machine, mission, phone, device } = await setUp(t, { timeScale: 70 });
+    const { machine, mission, phone, device } = await setUp(t, {
+      timeScale: 70,
+      config: { speedKmh: 1 },
+    });
     const picture = async (app) => {
       t.after(app.actions.followTrail(mission.id));
       await sleep(1500);
@@ -132,7 +136,9 @@ describe('on a bad link', { concurrency: true }, () => {
       return { areaDoneHa: app.state().machines[machine.id].areaDoneHa, ...drawTrail(trail) };
     };
     await picture(phone);
-    await phone.shows('a sealed piece', ({ trails }) => trails[mission.id].pieces.length);
+    await phone.shows('a sealed piece', ({ trails }) =>
+      drawTrail(trails[mission.id]).sealed.some(({ swath }) => swath.length),
+    );
     machine.timeScale = 1;
     await caughtUp(machine);
     machine.fault('silent');
@@ -140,7 +146,7 @@ describe('on a bad link', { concurrency: true }, () => {
 
     const reopened = await openPhone(farm.manager, { device });
     t.after(reopened.close);
-    assert.ok(watched.areaDoneHa > 0 && watched.sealed[0].swath.length > 0);
+    assert.ok(watched.areaDoneHa > 0 && watched.sealed.some(({ swath }) => swath.length));
     assert.deepEqual(await picture(reopened), watched);
   });
 

@@ -20,11 +20,11 @@ if (files.length === 0) exitWith(new SetupProblem(`No server test is named "${wo
 const stack = await startStack().catch(exitWith);
 const runner = spawn(
   process.execPath,
-  // The files mostly wait for real timeouts, so more of them run at once than there are cores.
+  // One file at a time: they share one emulator, and a busy one would outlast the real timeouts.
   [
     '--test',
     '--test-reporter=spec',
-    '--test-concurrency=4',
+    '--test-concurrency=1',
     '--test-force-exit',
     ...options,
     ...files,
