@@ -8,12 +8,19 @@ export const SIZES = {
   desk: { width: 1440, height: 860 },
 };
 
+/** A screen first shows what is cached, and changes nothing until the server has been heard. */
+async function loaded(page) {
+  await expect(page.getByRole('main').last()).toBeVisible({ timeout: 30_000 });
+  await expect(text(page, /^(Connecting|Loading .*)…$/)).toHaveCount(0, { timeout: 30_000 });
+}
+
 async function open(page, { at, act, shows }) {
   await page.goto(at);
+  await loaded(page);
   await act?.(page);
   await page.mouse.move(0, 0);
   await expect(shows(page).first()).toBeVisible({ timeout: 30_000 });
-  await expect(text(page, /^(Connecting|Loading .*)…$/)).toHaveCount(0);
+  await loaded(page);
   // Colours cannot be judged while a dialog fades in.
   for (const surface of await page.getByTestId('modal-surface').all()) {
     await expect(surface).toHaveCSS('opacity', '1');
