@@ -40,7 +40,8 @@ export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCras
     const wasCurrent = stream === current;
     if (wasCurrent) current = null;
     if (!current && (silent || !wasCurrent)) onLost();
-    if (!wasNewest) return;
+    // A stream that said hello called off the next attempt, so its loss must bring one.
+    if (!wasNewest && !stream.renewAt) return;
     connectIn(silent ? 0 : RETRY_MS[Math.min(failures, RETRY_MS.length - 1)]);
     failures += 1;
   }
