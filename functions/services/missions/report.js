@@ -51,7 +51,7 @@ async function earlierRunsOf(farm, { earlierIds }) {
 function writeReport(farm, id) {
   return transact(async (tx) => {
     const [mission] = await tx.read(farm.mission(id));
-    assertFound(!mission.deleted, 'mission');
+    assertFound(mission && !mission.deleted, 'mission');
     const [points, earlierRuns, boundaryGeoJson, timeline] = await Promise.all([
       readPoints(farm, mission),
       earlierRunsOf(farm, mission),
