@@ -12,7 +12,7 @@ const { values } = parseArgs({
     seed: { type: 'string', default: '1' },
     runs: { type: 'string', default: '40' },
     // More than a core can carry would add delays that outlast the healing of the links.
-    together: { type: 'string', default: String(Math.min(40, 10 * availableParallelism())) },
+    together: { type: 'string', default: String(Math.min(32, 10 * availableParallelism())) },
     without: { type: 'string', multiple: true, default: [] },
   },
 });
