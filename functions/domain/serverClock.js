@@ -3,7 +3,7 @@ const DRIFT = 0.0005;
 
 /**
  * Reckons the server's time from the times that it has sent, so that no device's own clock is
- * trusted. `elapsed` reads a clock in milliseconds that is never set.
+ * trusted. `elapsed` reads a clock in milliseconds that never goes back.
  */
 export function createServerClock(elapsed) {
   let early = null;
@@ -24,6 +24,8 @@ export function createServerClock(elapsed) {
       if (!late || read(mark, 1 + DRIFT) <= clock.latest() || serverTime > clock.latest()) {
         late = mark;
       }
+      // Only an `elapsed` that has leapt ahead can bring this about.
+      if (clock.earliest() > clock.latest()) early = { serverTime, at: elapsed() };
     },
   };
   return clock;

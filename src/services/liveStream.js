@@ -5,22 +5,25 @@ const SILENCE_MS = 2 * HEARTBEAT_MS + 250;
 // An attempt on a slow link gets this long to answer, but the next one does not wait for it.
 const OPENING = { giveUpMs: 15_000, nextAfterMs: 5000 };
 const OVERLAP_MS = 6000;
+// A late heartbeat means a stream that lags, or a clock that errs. A new stream mends either.
+const LATE = { byMs: 3000, renewEveryMs: 15_000 };
 const RETRY_MS = [0, 500, 1000, 2000, 3000];
 
 /**
  * Keeps one live stream going. Its successor is opened before its lease ends, and takes over once
  * it has delivered its whole opening state.
  * - `open(signal)` gives a stream's messages
- * - `onTime(serverTime)` hears every time that the server sends
- * - `onOpened(events)` gets an opening state, and `onEvent(event)` each change after it
+ * - `clock` hears every time that the server sends, and says how late a heartbeat is
+ * - `onOpened(events)` gets an opening state, and `onEvent(event)` each change or heartbeat after it
  * - `onLost()` means that there is no stream and none could be opened
  * - `onCrash(error)` hears of a stream that ended through no fault of the network or the server
  */
-export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCrash }) {
+export function keepLiveStream({ open, clock, onOpened, onEvent, onLost, onCrash }) {
   const streams = new Set();
   let current = null;
   let failures = 0;
   let nextAttempt;
+  let renewedAsLateAt = -Infinity;
 
   function connectIn(ms) {
     clearTimeout(nextAttempt);
@@ -51,18 +54,27 @@ export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCras
     stream.silence = setTimeout(() => lose(stream, { silent: true }), ms);
   }
 
+  function renewIfLate(serverTime) {
+    if (clock.now() - serverTime < LATE.byMs) return;
+    if (performance.now() - renewedAsLateAt < LATE.renewEveryMs) return;
+    renewedAsLateAt = performance.now();
+    connectIn(0);
+  }
+
   function take(stream, event) {
     // Heartbeats alone do not keep up a stream whose opening has stalled.
     if (stream === current || !event.serverTime) expectWithin(stream, SILENCE_MS);
     if (event.serverTime) {
       // Only a stream that lasts resets the back-off, so one that fails at once cannot spin.
       failures = 0;
-      return onTime(event.serverTime);
+      clock.hear(event.serverTime);
+      if (stream !== current) return;
+      renewIfLate(event.serverTime);
     }
     if (stream === current) return onEvent(event);
     stream.opening.push(event);
     if (event.hello) {
-      onTime(event.hello.serverTime);
+      clock.hear(event.hello.serverTime, stream.askedAt);
       stream.renewAt = performance.now() + event.hello.leaseMs - OVERLAP_MS;
       clearTimeout(nextAttempt);
     }
@@ -74,7 +86,7 @@ export function keepLiveStream({ open, onTime, onOpened, onEvent, onLost, onCras
   }
 
   async function connect() {
-    const stream = { controller: new AbortController(), opening: [] };
+    const stream = { controller: new AbortController(), opening: [], askedAt: clock.elapsed() };
     const decode = createStreamDecoder();
     streams.add(stream);
     expectWithin(stream, OPENING.giveUpMs);

@@ -37,7 +37,8 @@ export function createLive(core, { fleet, records, trails, alerts, saved }) {
   }
 
   function onEvent(event) {
-    if (event.fleet) fleet.replace(event.fleet);
+    if (event.serverTime) set({ updatedAt: event.serverTime });
+    else if (event.fleet) fleet.replace(event.fleet);
     else if (event.kind === 'alerts') alerts.take(event.records);
     else if (event.kind) records.take(event.kind, event.records);
     else {
@@ -67,11 +68,6 @@ export function createLive(core, { fleet, records, trails, alerts, saved }) {
     saved.save();
   }
 
-  function onTime(serverTime) {
-    time.hear(serverTime);
-    if (get().link === 'live') set({ updatedAt: serverTime });
-  }
-
   return {
     renewAccess,
 
@@ -79,9 +75,9 @@ export function createLive(core, { fleet, records, trails, alerts, saved }) {
     connect() {
       stream = keepLiveStream({
         open: (signal) => services.api.openLiveStream({ syncedAt: records.wantedSince() }, signal),
+        clock: time,
         onLost: () => setLink('offline'),
         onCrash: services.crashReports.notify,
-        onTime,
         onOpened,
         onEvent,
       });

@@ -4,10 +4,17 @@ import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { keepLiveStream } from '../../../src/services/liveStream.js';
 
-test('a stream that says hello and then only beats is replaced, though a newer attempt hangs', async (t) => {
+/** A live stream whose messages the test writes, on a phone that reckons the time to be `now`. */
+function begin(t, now) {
   t.mock.timers.enable({ apis: ['setTimeout'] });
   const open = t.mock.fn(() => new PassThrough({ objectMode: true }));
-  const { stop } = keepLiveStream({ open, onTime() {}, onLost() {} });
+  const clock = { now: () => now, hear() {}, elapsed() {} };
+  t.after(keepLiveStream({ open, clock, onOpened() {}, onEvent() {}, onLost() {} }).stop);
+  return open;
+}
+
+test('a stream that says hello and then only beats is replaced, though a newer attempt hangs', async (t) => {
+  const open = begin(t, 0);
   const first = open.mock.calls[0].result;
   t.mock.timers.tick(5000);
   assert.equal(open.mock.callCount(), 2);
@@ -19,5 +26,18 @@ test('a stream that says hello and then only beats is replaced, though a newer a
     t.mock.timers.tick(1000);
   }
   assert.equal(open.mock.callCount(), 3);
-  stop();
+});
+
+test('a stream whose heartbeats come late is renewed, but not for every one', async (t) => {
+  const open = begin(t, 60_000);
+  const opensAfter = async (...messages) => {
+    messages.forEach((message) => open.mock.calls[0].result.write(message));
+    await settle();
+    t.mock.timers.tick(1);
+    return open.mock.callCount();
+  };
+  const hello = { serverTime: 1, leaseMs: 300_000 };
+  assert.equal(await opensAfter({ hello }, { fleet: [] }, 59_000), 1);
+  assert.equal(await opensAfter(55_000), 2);
+  assert.equal(await opensAfter(55_000), 2);
 });
