@@ -4,10 +4,10 @@ import { list, read } from '../../functions/models/database.js';
 import { farmAt } from '../../functions/models/paths.js';
 import { storedPoints } from '../emulator/storedPoints.js';
 
-const numberOf = ({ boot, seq }) => `${boot}/${seq}`;
+export const numberOf = ({ boot, seq }) => `${boot}/${seq}`;
 
 /** An outline keeps only the corners of each stretch, which stand for all the points between. */
-const numbersDrawn = ({ pieces, open }) => [
+export const numbersDrawn = ({ pieces, open }) => [
   ...pieces
     .flatMap(({ outline }) => readOutline(outline))
     .flatMap((stretch) => {
@@ -21,6 +21,7 @@ const numbersDrawn = ({ pieces, open }) => [
 /** Names the first thing in which a party's picture differs from the machine's own, or null. */
 function difference(scene, owedPoints, { machine, missions, alerts, numbersOf }) {
   const { machine: truth, facts } = scene;
+  if (!machine) return 'having no machine';
   if (machine.currentMissionId !== (truth.underWay ? truth.mission.id : null)) {
     return 'the current mission';
   }
@@ -45,7 +46,7 @@ function difference(scene, owedPoints, { machine, missions, alerts, numbersOf })
   return isDeepStrictEqual(ofKit, raised) ? null : 'a lost or doubled alert';
 }
 
-export function phoneDifference(scene, owedPoints, { phone }) {
+function phoneDifference(scene, owedPoints, { phone }) {
   const { machines, missions, alerts, trails } = phone.state();
   return difference(scene, owedPoints, {
     machine: machines[scene.machine.id],
@@ -55,7 +56,7 @@ export function phoneDifference(scene, owedPoints, { phone }) {
   });
 }
 
-export async function serverDifference(scene, owedPoints) {
+async function serverDifference(scene, owedPoints) {
   const farm = farmAt(scene.farm.orgId);
   const [missions, alerts] = await Promise.all([list(farm.missions), list(farm.alerts)]);
   const numbers = {};
@@ -69,4 +70,14 @@ export async function serverDifference(scene, owedPoints) {
     alerts,
     numbersOf: (id) => numbers[id],
   });
+}
+
+/** Says who differs from the machine and in what, or gives null once all agree. */
+export async function disagreement(scene, owedPoints) {
+  for (const operator of scene.operators) {
+    const what = phoneDifference(scene, owedPoints, operator);
+    if (what) return `${operator.name} differed from the machine in ${what}`;
+  }
+  const what = await serverDifference(scene, owedPoints);
+  return what && `the server differed from the machine in ${what}`;
 }

@@ -6,8 +6,9 @@ import { WEATHER } from './weather.js';
 
 const LOST = { lost: 'silently' };
 
-/** An operator presses a button. Resolves with what their phone then shows for it. */
+/** An operator presses a button, if their phone shows the machine. Resolves with the outcome. */
 async function tap(scene, { name, phone }, kind, missionId) {
+  if (!phone.state().machines[scene.machine.id]) return null;
   const at = Date.now();
   const settling = phone.tap(scene.machine.id, kind, missionId);
   const { id } = phone.state()[kind === 'estop' ? 'emergencyStops' : 'commands'][scene.machine.id];
@@ -22,7 +23,7 @@ async function tap(scene, { name, phone }, kind, missionId) {
 /** Sets the machine going in whichever way this operator's screen offers. */
 function tapGo(scene, operator) {
   const { machines, missions } = operator.phone.state();
-  const current = missions[machines[scene.machine.id].currentMissionId];
+  const current = missions[machines[scene.machine.id]?.currentMissionId];
   if (current?.state === 'paused') return tap(scene, operator, 'resume');
   const ready = Object.values(missions).filter(({ state }) => state === 'ready');
   return tap(scene, operator, 'start', scene.dice.oneOf(ready.length ? ready : scene.missions).id);
@@ -49,9 +50,20 @@ async function goThenStop(scene) {
   tap(scene, stopper, kind);
 }
 
+function relaunchApp(scene) {
+  const [operator, withCache] = [anyone(scene), scene.dice.chance(0.5)];
+  scene.note(`${operator.name} reopens the app ${withCache ? 'with' : 'without'} its cache`);
+  operator.relaunch({ withCache });
+}
+
+function setPhoneClock(scene) {
+  const operator = anyone(scene);
+  scene.note(`the clock of ${operator.name} is set ${operator.setClock()} ms off`);
+}
+
 /** What can happen at any moment of a storm, each as often as it is listed. None is waited for. */
 export const MOVES = [
-  [5, (scene) => changeWeather(scene, scene.dice.oneOf([scene.kit, ...scene.operators]))],
+  [5, (scene) => changeWeather(scene, scene.dice.oneOf(scene.parties))],
   [4, (scene) => tapGo(scene, anyone(scene))],
   [2, (scene) => scene.operators.map((operator) => tapGo(scene, operator))],
   [2, goThenStop],
@@ -61,6 +73,8 @@ export const MOVES = [
   [3, onTheMachine('resetLatch')],
   [1, onTheMachine('reboot')],
   [1, onTheMachine('obstacle')],
+  [2, relaunchApp],
+  [1, setPhoneClock],
 ].flatMap(([weight, move]) => Array(weight).fill(move));
 
 /** A Start passes the server just in time, and reaches the machine just too late. */

@@ -5,9 +5,10 @@ import { isActive, isEditable } from '@swathline/domain/missionStates.js';
 // 10 s, and the second by which a phone's reckoning of server time may err early.
 const LOOKS_LIVE_MS = 11_000;
 
-/** Checks every state that a phone shows, as it shows it. Returns the way to stop. */
-export function watchPhone({ machine, facts, violate }, { name, phone }) {
-  return phone.store.subscribe(({ machines, missions }) => {
+/** Checks every state that a phone shows, as it shows it. */
+export function watchPhone({ machine, facts, violate }, operator) {
+  const { name, phone } = operator;
+  operator.onScreen = ({ machines, missions }) => {
     const shown = machines[machine.id];
     const begun = Object.values(missions).filter(({ state }) => !isEditable(state));
     for (const { id, state } of begun) {
@@ -18,6 +19,7 @@ export function watchPhone({ machine, facts, violate }, { name, phone }) {
     if (begun.filter(({ state }) => isActive(state)).length > 1) {
       violate('the machine had two missions');
     }
+    if (!shown) return;
     if (shown.estopLatched && !facts.command.some(({ kind }) => kind === 'estop')) {
       violate(`${name} showed a latch that the machine never reported`);
     }
@@ -25,7 +27,7 @@ export function watchPhone({ machine, facts, violate }, { name, phone }) {
     if (old && connectionOf(shown, phone.now()) === 'online') {
       violate(`${name} showed old data as live`);
     }
-  });
+  };
 }
 
 /** Holds what the machine did against what the operators asked for and were told. */

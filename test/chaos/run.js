@@ -25,6 +25,7 @@ const stack = await startStack().catch(exitWith);
 const { FIRESTORE_EMULATOR_HOST: host, GCLOUD_PROJECT: project } = stack.env;
 const allDocuments = `http://${host}/emulator/v1/projects/${project}/databases/(default)/documents`;
 const outcomes = { acked: 0, rejected: 0, timeout: 0 };
+const agreedAfterMs = [];
 let failed = 0;
 for (let done = 0; done < runs;) {
   const scenarios = Array.from({ length: Math.min(together, runs - done) }, (_, index) => ({
@@ -33,6 +34,7 @@ for (let done = 0; done < runs;) {
   }));
   for (const scene of await runWave(stack, scenarios)) {
     for (const { status } of scene.facts.tap) if (status) outcomes[status] += 1;
+    agreedAfterMs.push(scene.agreedAfterMs);
     if (!scene.violations.size) continue;
     failed += 1;
     console.log(failureReport(scene));
@@ -46,5 +48,7 @@ for (let done = 0; done < runs;) {
   console.log(`${done} of ${runs} scenarios run; commands: ${commands.join(', ')}`);
 }
 await stack.stop();
+const seconds = agreedAfterMs.sort((a, b) => a - b).map((ms) => (ms / 1000).toFixed(1));
+console.log(`Agreement after healing: median ${seconds[runs >> 1]} s, slowest ${seconds.at(-1)} s`);
 console.log(`${runs - failed} passed, ${failed} failed`);
 process.exit(failed ? 1 : 0);

@@ -1,18 +1,8 @@
 import { makeFarm } from '../emulator/farm.js';
-import { openPhone } from '../emulator/phone.js';
-import { makeDevice } from '../standins/device.js';
 import { checksWithout } from '../standins/machine/commandGuard.js';
 import { createDice } from './dice.js';
 import { openLink } from './link.js';
-
-const CLOCK_ERROR_MS = 10 * 60_000;
-
-async function addOperator(farm, name, clockOffsetMs, missions) {
-  const [person, link] = await Promise.all([farm.addPerson('operator'), openLink()]);
-  const phone = await openPhone(person, { base: link.url, device: makeDevice({ clockOffsetMs }) });
-  const unfollow = missions.map(({ id }) => phone.actions.followTrail(id));
-  return { name, link, phone, unfollow };
-}
+import { addOperator } from './operator.js';
 
 /** A farm of its own with one machine, three ready missions and two operators, each on a link. */
 export async function setScene(seed, without) {
@@ -22,11 +12,10 @@ export async function setScene(seed, without) {
   const missions = [];
   while (missions.length < 3) missions.push(await farm.readyMission(machine));
   const operators = await Promise.all(
-    ['A', 'B'].map((name) =>
-      addOperator(farm, name, Math.round(dice.between(-1, 1) * CLOCK_ERROR_MS), missions),
-    ),
+    ['A', 'B'].map((name) => addOperator(farm, name, createDice(`${seed}/${name}`))),
   );
 
+  const kit = { name: 'kit', link };
   const begunAt = Date.now();
   const scene = {
     seed,
@@ -35,9 +24,11 @@ export async function setScene(seed, without) {
     machine,
     missions,
     operators,
-    kit: { name: 'kit', link },
+    kit,
+    parties: [kit, ...operators],
     /** What the operators did, and what the machine did and recorded, at the true time. */
     facts: { tap: [], command: [], mission: [], point: [], event: [] },
+    agreedAfterMs: Infinity,
     history: [],
     violations: new Set(),
     note: (line) => scene.history.push(`${((Date.now() - begunAt) / 1000).toFixed(2)} s  ${line}`),
@@ -46,10 +37,7 @@ export async function setScene(seed, without) {
       scene.violations.add(rule);
     },
     async close() {
-      for (const operator of operators) {
-        operator.unfollow.forEach((stop) => stop());
-        await Promise.all([operator.phone.close(), operator.link.close()]);
-      }
+      await Promise.all(operators.map((operator) => operator.close()));
       await Promise.all([farm.close(), link.close()]);
     },
   };

@@ -1,3 +1,5 @@
+const STREAMS = ['liveStream', 'kitDownlink'];
+
 /** The states that a link can be in. Each gives the fate of a request or of a chunk of an answer. */
 export const WEATHER = {
   fair: () => null,
@@ -10,5 +12,6 @@ export const WEATHER = {
     repeatAfterMs: dice.between(0, dice.oneOf([50, 12_000])),
   }),
   oneWay: (dice, { direction }) => (direction === 'down' ? { lost: 'silently' } : null),
+  noCalls: (dice, { name }) => (STREAMS.includes(name) ? null : { lost: 'silently' }),
   dead: () => ({ lost: 'silently' }),
 };

@@ -25,26 +25,31 @@ export async function openPhone(login, { base = process.env.FUNCTIONS_URL, devic
 
   const backend = connectBackend({ app, auth, functionsUrl: base });
   await backend.auth.signIn(login.email, login.password);
-  const { store, actions, now, start } = createAppStore({
-    ...(device ?? makeDevice()),
-    ...backend,
-  });
-  const stop = start();
+  const services = { ...(device ?? makeDevice()), ...backend };
+  let stop;
+
+  function launch() {
+    const { store, actions, now, start } = createAppStore(services);
+    stop = start();
+    return { store, actions, now, state: store.getState };
+  }
 
   const phone = {
-    store,
-    actions,
-    now,
-    state: store.getState,
-    shows: (what, read, timeoutMs) => until(what, () => read(store.getState()), timeoutMs),
+    ...launch(),
+    shows: (what, read, timeoutMs) => until(what, () => read(phone.state()), timeoutMs),
     /** Sends a command as a screen would, with what this phone is showing. */
     tap(machineId, kind, missionId) {
-      if (kind === 'estop') return actions.emergencyStop(machineId);
-      const { machines, missions } = store.getState();
+      if (kind === 'estop') return phone.actions.emergencyStop(machineId);
+      const { machines, missions } = phone.state();
       const { stopCount, currentMissionId } = machines[machineId];
       const mission = missions[missionId ?? currentMissionId];
       const seen = { missionId: mission?.id, hash: mission?.hash, stopCount };
-      return actions.sendCommand(machineId, kind, seen);
+      return phone.actions.sendCommand(machineId, kind, seen);
+    },
+    /** Kills the app and opens it again, without waiting for it to be live. */
+    relaunch() {
+      stop();
+      Object.assign(phone, launch());
     },
     close() {
       stop();

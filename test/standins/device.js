@@ -22,8 +22,8 @@ function memoryCache() {
   };
 }
 
-/** What a phone gives the app's store, kept in memory. Its clock may be wrong. */
-export function makeDevice({ clockOffsetMs = 0 } = {}) {
+/** What a phone gives the app's store, kept in memory. */
+export function makeDevice() {
   const items = new Map();
   return {
     cache: memoryCache(),
@@ -35,6 +35,6 @@ export function makeDevice({ clockOffsetMs = 0 } = {}) {
     crashReports: { start() {}, stop() {}, notify: console.error },
     push: null,
     newId: randomUUID,
-    wallClock: () => Date.now() + clockOffsetMs,
+    wallClock: Date.now,
   };
 }
