@@ -1,31 +1,29 @@
 import axios from 'axios';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { unanswered, within } from './failure.js';
+import { callableSender } from './callable.js';
+import { download } from './download.js';
+import { within } from './failure.js';
 
 const CALL_TIMEOUT_MS = 20_000;
 // Phones allow few requests to one host at a time, so a hung attempt must make way for the next.
 const STOP_ATTEMPT_MS = 3000;
 
-/**
- * The server puts a sentence in the details of every refusal. A call goes without a token when
- * renewing it fails, so being told to sign in is a fault of the network too.
- */
-function explain(cause) {
-  const refused = cause.details?.sentence && cause.code !== 'functions/unauthenticated';
-  throw refused ? new Error(cause.details.sentence, { cause }) : unanswered(cause);
-}
-
-export function createApi(app, functionsUrl, { tokenAtHand, tokenReady }) {
+export function createApi(app, functionsUrl, { tokenAtHand, validToken }) {
   const functions = getFunctions(app, functionsUrl);
+  const send = callableSender(functionsUrl, validToken);
 
   return {
-    async call(name, data, timeout = CALL_TIMEOUT_MS) {
-      // Left to itself, Firebase would wait a minute for a token and then still send the call.
-      const request = within(timeout, tokenReady())
-        .then(() => httpsCallable(functions, name, { timeout })(data))
-        .catch(explain);
-      return (await within(timeout, request)).data;
+    /** Calls a function once. Nothing is sent after the timeout, even if the token comes late. */
+    call(name, data, timeout = CALL_TIMEOUT_MS) {
+      const controller = new AbortController();
+      return within(timeout, send(name, data, { signal: controller.signal })).catch((error) => {
+        controller.abort();
+        throw error;
+      });
     },
+
+    /** Calls a function that only reads, and so may be asked again. */
+    read: (name, data, signal) => download((attempt) => send(name, data, attempt), signal),
 
     async openLiveStream(request, signal) {
       const live = httpsCallable(functions, 'liveStream');

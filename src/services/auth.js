@@ -36,9 +36,9 @@ export function createAuth(auth, signOnProviderId) {
     /** The last ID token, for a request that must not wait for a new one. */
     tokenAtHand: () => token,
 
-    async tokenReady() {
+    async validToken() {
       await auth.authStateReady();
-      await auth.currentUser?.getIdToken();
+      return auth.currentUser?.getIdToken();
     },
 
     /** Calls `onUser` with `{ id, email }` or null, at start and with every new token. */

@@ -4,7 +4,7 @@ export const UNREACHABLE = 'The server could not be reached. Check your signal a
 export const unanswered = (cause) =>
   Object.assign(new Error(UNREACHABLE, { cause }), { unanswered: true });
 
-/** Rejects as unanswered after `ms`. Firebase's own timeouts leave out the wait for a token. */
+/** Rejects as unanswered after `ms`. */
 export function within(ms, promise) {
   let timer;
   const late = new Promise((resolve, reject) => {

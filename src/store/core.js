@@ -30,6 +30,7 @@ export function createCore(services) {
     },
     ifStillWanted,
     call: (...request) => ifStillWanted(services.api.call(...request)),
+    read: (...request) => ifStillWanted(services.api.read(...request)),
     onReset: (handler) => resetHandlers.push(handler),
     /** Forgets a farm: sets `state`, and has every part drop what it holds. */
     reset(state) {

@@ -1,7 +1,7 @@
 /** What a manager does for the team, the machines and the implements. */
-export function managementActions({ call, services }, { records }) {
+export function managementActions({ call, read, services }, { records }) {
   return {
-    listTeam: () => call('listTeam'),
+    listTeam: () => read('listTeam'),
 
     /** A new address gets Firebase's own mail, whose link proves it and sets a password. */
     async addMember(person) {

@@ -1,7 +1,7 @@
 import { whyNotDeletable } from '@swathline/domain/missionStates.js';
 import { LONG_TIMEOUT_MS } from './waits.js';
 
-export function missionActions({ get, setIn, call }, { records }) {
+export function missionActions({ get, setIn, call, read }, { records }) {
   const kept = (mission) => {
     records.take('missions', [mission]);
     return mission;
@@ -40,7 +40,7 @@ export function missionActions({ get, setIn, call }, { records }) {
     },
 
     async loadReport(missionId) {
-      const { mission, reportJson } = await call('getReport', { missionId }, LONG_TIMEOUT_MS);
+      const { mission, reportJson } = await read('getReport', { missionId });
       kept(mission);
       return JSON.parse(reportJson);
     },

@@ -1,6 +1,6 @@
 import { ALERT_KEPT_MS } from '@swathline/domain/alerts.js';
 import { RECORD_KINDS, SYNC_OVERLAP_MS } from '@swathline/domain/records.js';
-import { LONG_TIMEOUT_MS, RETRY_MS } from './waits.js';
+import { waitToRetry } from './waits.js';
 
 /** The id of the read mark that stands for every alert up to its time. */
 export const ALL_ALERTS = 'all';
@@ -11,12 +11,11 @@ export function withReads(readMarks) {
 }
 
 /** Keeps the copy of missions, alerts, implements and read marks, however their versions arrive. */
-export function createRecords({ get, set, setIn, call, onReset, services, time }) {
+export function createRecords({ get, set, setIn, read, onReset, services, time }) {
   const deletedIds = new Set();
   let catchingUp = null;
   onReset(() => {
     deletedIds.clear();
-    clearTimeout(catchingUp?.retry);
     catchingUp = null;
   });
 
@@ -45,34 +44,25 @@ export function createRecords({ get, set, setIn, call, onReset, services, time }
     set(kind === 'readMarks' ? withReads(byId) : { [kind]: byId });
   }
 
-  async function fetchChanges(kind, since, cursors) {
-    while (cursors[kind] !== null) {
-      const request = { kind, since, cursor: cursors[kind] };
-      const page = await call('listChanges', request, LONG_TIMEOUT_MS);
+  async function fetchChanges(kind, since, run) {
+    let cursor;
+    while (cursor !== null && catchingUp === run) {
+      const page = await read('listChanges', { kind, since, cursor }).catch(waitToRetry);
+      if (!page) continue;
       take(kind, page.records);
-      cursors[kind] = page.cursor;
+      cursor = page.cursor;
     }
   }
 
   /** Fetches what changed before a stream that opened at `openedAt`, resuming if the link fails. */
-  function catchUp(openedAt) {
-    clearTimeout(catchingUp?.retry);
-    const run = { openedAt, cursors: {} };
-    const since = get().syncedAt - SYNC_OVERLAP_MS;
-    const attempt = async () => {
-      const results = await Promise.allSettled(
-        RECORD_KINDS.map((kind) => fetchChanges(kind, since, run.cursors)),
-      );
-      if (catchingUp !== run) return;
-      if (results.some(({ status }) => status === 'rejected')) {
-        run.retry = setTimeout(attempt, RETRY_MS);
-        return;
-      }
-      catchingUp = null;
-      set({ syncedAt: openedAt, historyLoaded: true });
-    };
+  async function catchUp(openedAt) {
+    const run = { openedAt };
     catchingUp = run;
-    attempt();
+    const since = get().syncedAt - SYNC_OVERLAP_MS;
+    await Promise.all(RECORD_KINDS.map((kind) => fetchChanges(kind, since, run)));
+    if (catchingUp !== run) return;
+    catchingUp = null;
+    set({ syncedAt: openedAt, historyLoaded: true });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { within } from '../services/failure.js';
-import { CACHE_WAIT_MS, LONG_TIMEOUT_MS } from './waits.js';
+import { CACHE_WAIT_MS } from './waits.js';
 
 const ROUTES_IN_MEMORY = 24;
 
@@ -10,14 +10,14 @@ const toGeometry = ({ boundaryGeoJson, pathGeoJson, guidance }) => ({
 });
 
 /** Routes are large, so each crosses the link once and is then read from memory or the cache. */
-export function routeActions({ call, onReset, services: { cache } }) {
+export function routeActions({ read, onReset, services: { cache } }) {
   const loading = new Map();
   onReset(() => loading.clear());
 
   async function fetchRoute({ id, geometryId }) {
     const cached = await within(CACHE_WAIT_MS, cache.loadRoute(id)).catch(() => null);
     if (cached?.geometryId === geometryId) return cached;
-    const route = await call('getRoute', { missionId: id }, LONG_TIMEOUT_MS);
+    const route = await read('getRoute', { missionId: id });
     cache.saveRoute(id, route);
     return route;
   }

@@ -1,8 +1,6 @@
 import { isAfter } from '@swathline/domain/sequence.js';
 import { decodePoints } from '@swathline/domain/trail/pointCodec.js';
-
-// A request that hangs is joined by another after this long. The first to answer is used.
-const ASK_AGAIN_MS = 4000;
+import { waitToRetry } from './waits.js';
 
 const appended = (points, more) => {
   const newer = more.filter((point) => isAfter(point, points.at(-1)));
@@ -13,7 +11,7 @@ const appended = (points, more) => {
  * Keeps the trails that are on screen. Points come by the live stream. When its counts show that
  * something is missing (a sealed piece, back-fill, points during a reconnect), only that is fetched.
  */
-export function createTrails({ get, setIn, call }) {
+export function createTrails({ get, setIn, read }) {
   const followed = new Map();
 
   /** `machine` is as the stream last gave it, which may be before or after a fetch was answered. */
@@ -35,24 +33,27 @@ export function createTrails({ get, setIn, call }) {
     if (machine && isBehind(missionId, machine)) fetchMissing(missionId, follower);
   }
 
-  function fetchMissing(missionId, follower) {
-    if (follower.asking) return;
-    const request = { missionId, after: get().trails[missionId]?.pieceCount ?? 0 };
-    const onAnswer = (answer) => {
-      if (follower.asking !== asking) return;
-      stopAsking(follower);
-      if (answer) takeAnswer(missionId, follower, answer);
-    };
-    const ask = () =>
-      call('getTrail', request).then(onAnswer, (error) => error.unanswered || onAnswer(null));
-    const asking = setInterval(ask, ASK_AGAIN_MS);
-    follower.asking = asking;
-    ask();
+  /** Asks until the server answers. Gives null if it refuses, or the trail has left the screen. */
+  async function fetchPieces(request, signal) {
+    while (!signal.aborted) {
+      try {
+        return await read('getTrail', request, signal);
+      } catch (error) {
+        if (!error.unanswered) break;
+        await waitToRetry();
+      }
+    }
+    return null;
   }
 
-  function stopAsking(follower) {
-    clearInterval(follower.asking);
+  async function fetchMissing(missionId, follower) {
+    if (follower.asking) return;
+    follower.asking = new AbortController();
+    const { signal } = follower.asking;
+    const after = get().trails[missionId]?.pieceCount ?? 0;
+    const answer = await fetchPieces({ missionId, after }, signal);
     follower.asking = null;
+    if (answer && !signal.aborted) takeAnswer(missionId, follower, answer);
   }
 
   function takePoints(missionId, follower, machine, points) {
@@ -86,7 +87,7 @@ export function createTrails({ get, setIn, call }) {
       return () => {
         follower.screens -= 1;
         if (follower.screens) return;
-        stopAsking(follower);
+        follower.asking?.abort();
         followed.delete(missionId);
         setIn('trails', missionId, null);
       };

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drawTrail } from '@swathline/domain/trail/drawing.js';
+import { read } from '../../functions/models/database.js';
+import { farmAt } from '../../functions/models/paths.js';
 import { only, openLink } from '../chaos/link.js';
 import { caughtUp, commandFor, makeFarm } from '../emulator/farm.js';
 import { openPhone } from '../emulator/phone.js';
@@ -63,12 +65,11 @@ describe('on a bad link', { concurrency: true }, () => {
   test('a Start held up in the network for 20 s does nothing', async (t) => {
     const { machine, link, mission, phone } = await setUp(t, { running: false });
     link.fate = only(['sendCommand'], 'up', { delayMs: 20_000 });
-    const answers = [];
-    link.on('delivered', ({ name, text }) => name === 'sendCommand' && answers.push(text));
     const shown = await phone.tap(machine.id, 'start', mission.id);
     assert.deepEqual([shown.status, shown.reason], ['timeout', 'No response from machine']);
-    await until('the Start to arrive', () => answers.length);
-    assert.match(answers.join(), /took too long/);
+    const record = farmAt(farm.orgId).commands(machine.id).doc(shown.id);
+    const { reason } = await until('the Start to arrive', async () => (await read(record))[0]);
+    assert.match(reason, /took too long/);
     assert.equal(machine.mission, null);
     assert.equal(phone.state().machines[machine.id].currentMissionId, null);
   });

@@ -5,6 +5,7 @@ import { initializeApp } from 'firebase/app';
 import { createApi } from '../../../src/services/api.js';
 import { deliverCommand } from '../../../src/services/commands.js';
 import { unanswered } from '../../../src/services/failure.js';
+import { serve } from '../../emulator/ports.js';
 
 /** Sends a command into a network that throws everything back, and counts the tries of 20 s. */
 async function triesOf(t, kind, { sleepsMs = 0 } = {}) {
@@ -40,15 +41,36 @@ test('a phone that slept through a command sends nothing on waking', async (t) =
   assert.deepEqual(await triesOf(t, 'estop', { sleepsMs: 60_000 }), [1, 1]);
 });
 
+/** The app's own client, against a loopback server that answers with `handle`. */
+async function apiFor(t, handle, validToken = async () => 'token') {
+  const server = await serve(handle);
+  t.after(server.stop);
+  return createApi(initializeApp({ projectId: 'farm' }), server.url, { validToken });
+}
+
 test('a call whose token comes too late is never sent', async (t) => {
-  const fetch = t.mock.method(globalThis, 'fetch', async () => Response.json({ result: 'done' }));
+  const asked = [];
   let arrive;
   const token = new Promise((resolve) => (arrive = resolve));
-  const api = createApi(initializeApp({ projectId: 'farm' }), 'http://127.0.0.1', {
-    tokenReady: () => token,
-  });
+  const answer = ({ url }, response) => asked.push(url) && response.end('{"result":"done"}');
+  const api = await apiFor(t, answer, () => token);
   await assert.rejects(api.call('late', {}, 1), { unanswered: true });
   arrive();
   assert.equal(await api.call('next', {}), 'done');
-  assert.equal(fetch.mock.callCount(), 1);
+  assert.deepEqual(asked, ['/next']);
+});
+
+test('a call that has timed out gives its connection back', async (t) => {
+  const fetch = t.mock.method(globalThis, 'fetch');
+  const api = await apiFor(t, () => {});
+  await assert.rejects(api.call('sendCommand', {}, 1), { unanswered: true });
+  assert.ok(fetch.mock.calls[0].arguments[1].signal.aborted);
+});
+
+test("only the server's own sentence is a refusal; a gateway's page is no answer", async (t) => {
+  const refusal = (status) => JSON.stringify({ error: { status, details: { sentence: 'Nö.' } } });
+  const bodies = [refusal('FAILED_PRECONDITION'), refusal('UNAUTHENTICATED'), '<html>', '{}', ''];
+  const api = await apiFor(t, (request, response) => response.end(bodies.shift()));
+  await assert.rejects(api.call('sendCommand'), { message: 'Nö.' });
+  while (bodies.length) await assert.rejects(api.call('sendCommand'), { unanswered: true });
 });
