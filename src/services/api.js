@@ -5,8 +5,6 @@ import { download } from './download.js';
 import { within } from './failure.js';
 
 const CALL_TIMEOUT_MS = 20_000;
-// Phones allow few requests to one host at a time, so a hung attempt must make way for the next.
-const STOP_ATTEMPT_MS = 3000;
 
 export function createApi(app, functionsUrl, { tokenAtHand, validToken }) {
   const functions = getFunctions(app, functionsUrl);
@@ -33,10 +31,10 @@ export function createApi(app, functionsUrl, { tokenAtHand, validToken }) {
       return stream;
     },
 
-    async postEmergencyStop(stop) {
+    async postEmergencyStop(stop, timeout) {
       const { data } = await axios.post(`${functionsUrl}/emergencyStop`, stop, {
         headers: { Authorization: `Bearer ${tokenAtHand()}` },
-        timeout: STOP_ATTEMPT_MS,
+        timeout,
       });
       return data;
     },

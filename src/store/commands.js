@@ -1,5 +1,5 @@
 import { COMMAND_TIMEOUT_MS, movesMachine } from '@swathline/domain/commands.js';
-import { deliverCommand } from '../services/commands.js';
+import { deliverCommand, prepareEmergencyStop } from '../services/commands.js';
 
 const NOT_SENT = { status: 'rejected', reason: 'This phone is offline. Nothing was sent.' };
 
@@ -31,8 +31,7 @@ export function commandActions({ get, setIn, services, time }) {
       kind,
       { missionId = currentMission(machineId), hash, stopCount } = {},
     ) => send('commands', { machineId, kind, missionId, hash, stopCount }),
-    /** Spends the second of the hold on opening the connection and checking the operator. */
-    prepareEmergencyStop: () => services.api.postEmergencyStop({ holding: true }).catch(() => {}),
+    prepareEmergencyStop: () => prepareEmergencyStop(services.api),
     emergencyStop: (machineId) =>
       send('emergencyStops', { machineId, kind: 'estop', missionId: currentMission(machineId) }),
     dismissCommand: (machineId) => setIn('commands', machineId, null),

@@ -37,6 +37,25 @@ test('Emergency Stop goes by both paths every second for 8 s', async (t) => {
   assert.deepEqual(await triesOf(t, 'estop'), [8, 8]);
 });
 
+test('Emergency Stops that hang never use up the five connections, and the first has all 8 s', async (t) => {
+  let now = 0;
+  t.mock.method(Date, 'now', () => now);
+  t.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
+  const hangUntil = { call: [], postEmergencyStop: [] };
+  const hanging =
+    (path) =>
+    (...request) =>
+      new Promise(() => hangUntil[path].push((now + request.at(-1)) / 1000));
+  deliverCommand(
+    { call: hanging('call'), postEmergencyStop: hanging('postEmergencyStop') },
+    { kind: 'estop' },
+  );
+  for (now = 1000; now <= 8000; now += 1000) t.mock.timers.tick(1000);
+
+  const seconds = [8, 4, 5, 6, 7, 8, 8, 8];
+  assert.deepEqual(hangUntil, { call: seconds, postEmergencyStop: seconds });
+});
+
 test('a phone that slept through a command sends nothing on waking', async (t) => {
   assert.deepEqual(await triesOf(t, 'estop', { sleepsMs: 60_000 }), [1, 1]);
 });
