@@ -20,7 +20,8 @@ export function usePauseAll() {
   function onPause() {
     const machines = workingIds.map((id) => store.getState().machines[id]);
     setResults(machines.map(({ id, name }) => ({ id, name, status: 'pending' })));
-    machines.forEach(pause);
+    // A silent machine holds one of the phone's few connections for 8 s, so those go last.
+    machines.sort((a, b) => b.lastSeenAt - a.lastSeenAt).forEach(pause);
   }
 
   return {

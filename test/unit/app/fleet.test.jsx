@@ -85,6 +85,15 @@ test('Pause all names the machine that stayed silent and the one that refused', 
   expect(screen.getByLabelText('Sprayer: Rejected: Crossing a road')).toBeVisible();
 });
 
+test('Pause all does not keep a machine that can hear waiting behind a silent one', async () => {
+  const [baler, ...others] = THREE_AT_WORK.machines;
+  const machines = [{ ...baler, lastSeenAt: NOW - 70_000 }, ...others];
+  const sendCommand = jest.fn(() => new Promise(() => {}));
+  await show({ ...THREE_AT_WORK, machines }, { sendCommand });
+  await tap('Pause all');
+  expect(sendCommand.mock.calls.map(([id]) => id)).toEqual(['Drill', 'Sprayer', 'Baler']);
+});
+
 test("one machine's point redraws its own card at most", async () => {
   const onRender = jest.fn();
   const Watched = (props) => (
