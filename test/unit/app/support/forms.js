@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-const fire = (...event) => act(async () => fireEvent(...event));
+export const fire = (...event) => act(async () => fireEvent(...event));
 
 export const type = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);
 
