@@ -5,15 +5,15 @@ const SILENCE_MS = 2 * HEARTBEAT_MS + 250;
 // An attempt on a slow link gets this long to answer, but the next one does not wait for it.
 const OPENING = { giveUpMs: 15_000, nextAfterMs: 5000 };
 const OVERLAP_MS = 6000;
-// A late heartbeat means a stream that lags, or a clock that errs. A new stream mends either.
-const LATE = { byMs: 3000, renewEveryMs: 15_000 };
+// Only a new stream's hello can settle the time, since nothing else answers a request.
+const DOUBT = { toleratedMs: 3000, renewEveryMs: 5000 };
 const RETRY_MS = [0, 500, 1000, 2000, 3000];
 
 /**
  * Keeps one live stream going. Its successor is opened before its lease ends, and takes over once
  * it has delivered its whole opening state.
  * - `open(signal)` gives a stream's messages
- * - `clock` hears every time that the server sends, and says how late a heartbeat is
+ * - `clock` hears every time that the server sends, and says how unsure it is
  * - `onOpened(events)` gets an opening state, and `onEvent(event)` each change or heartbeat after it
  * - `onLost()` means that there is no stream and none could be opened
  * - `onCrash(error)` hears of a stream that ended through no fault of the network or the server
@@ -23,7 +23,7 @@ export function keepLiveStream({ open, clock, onOpened, onEvent, onLost, onCrash
   let current = null;
   let failures = 0;
   let nextAttempt;
-  let renewedAsLateAt = -Infinity;
+  let doubtedAt = -Infinity;
 
   function connectIn(ms) {
     clearTimeout(nextAttempt);
@@ -54,10 +54,10 @@ export function keepLiveStream({ open, clock, onOpened, onEvent, onLost, onCrash
     stream.silence = setTimeout(() => lose(stream, { silent: true }), ms);
   }
 
-  function renewIfLate(serverTime) {
-    if (clock.now() - serverTime < LATE.byMs) return;
-    if (performance.now() - renewedAsLateAt < LATE.renewEveryMs) return;
-    renewedAsLateAt = performance.now();
+  function renewIfInDoubt() {
+    if (clock.doubtMs() < DOUBT.toleratedMs) return;
+    if (performance.now() - doubtedAt < DOUBT.renewEveryMs) return;
+    doubtedAt = performance.now();
     connectIn(0);
   }
 
@@ -69,7 +69,7 @@ export function keepLiveStream({ open, clock, onOpened, onEvent, onLost, onCrash
       failures = 0;
       clock.hear(event.serverTime);
       if (stream !== current) return;
-      renewIfLate(event.serverTime);
+      renewIfInDoubt();
     }
     if (stream === current) return onEvent(event);
     stream.opening.push(event);

@@ -40,6 +40,8 @@ export function createTime(wallClock) {
     },
     /** For deadlines: never ahead of the server, and null until it has been heard. */
     earliest: forDeadlines.earliest,
+    /** Large after a slow answer or a change of the phone's clock, until a quick answer comes. */
+    doubtMs: () => time.now() - time.earliest(),
     /** For ages. A time may have been held up for as long as its request took, so this errs late. */
     now() {
       const earliest = forAges.earliest();

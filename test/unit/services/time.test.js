@@ -48,6 +48,16 @@ test('what waited in the network while the phone slept does not look live on wak
   assert.equal(phone.shows(reportedAt), 'offline');
 });
 
+test('a clock set forward leaves the phone unsure of the time, but a lagging stream does not', (t) => {
+  const phone = aPhone(t);
+  phone.connect(50);
+  phone.hear(20_000);
+  assert.ok(phone.time.doubtMs() < 100);
+  phone.setClock(0);
+  phone.hear(50);
+  assert.ok(phone.time.doubtMs() > 9 * MINUTE_MS);
+});
+
 test('after any sleep, delay or change of clock, ages err old, deadlines early, and one quick answer sets ages right', (t) => {
   const step = fc.tuple(
     fc.constantFrom('wait', 'sleep', 'setClock', 'hear', 'connect'),
