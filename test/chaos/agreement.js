@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { connectionOf } from '@swathline/domain/connection.js';
 import { readOutline } from '@swathline/domain/trail/piece.js';
 import { list, read } from '../../functions/models/database.js';
 import { farmAt } from '../../functions/models/paths.js';
@@ -21,12 +22,12 @@ export const numbersDrawn = ({ pieces, open }) => [
 /** Names the first thing in which a party's picture differs from the machine's own, or null. */
 function difference(scene, owedPoints, { machine, missions, alerts, numbersOf }) {
   const { machine: truth, facts } = scene;
-  if (!machine) return 'having no machine';
   if (machine.currentMissionId !== (truth.underWay ? truth.mission.id : null)) {
     return 'the current mission';
   }
   if (machine.stopCount !== truth.stopCount) return 'the stop count';
   if (machine.estopLatched !== truth.estopLatched) return 'the latch';
+  if (missions.length !== scene.missions.length) return 'the list of missions';
 
   for (const { id, state } of missions) {
     if (state !== (facts.mission.findLast((fact) => fact.id === id)?.state ?? 'ready')) {
@@ -47,9 +48,11 @@ function difference(scene, owedPoints, { machine, missions, alerts, numbersOf })
 }
 
 function phoneDifference(scene, owedPoints, { phone }) {
-  const { machines, missions, alerts, trails } = phone.state();
+  const { link, machines, missions, alerts, trails } = phone.state();
+  const machine = machines[scene.machine.id];
+  if (link !== 'live' || connectionOf(machine, phone.now()) !== 'online') return 'being online';
   return difference(scene, owedPoints, {
-    machine: machines[scene.machine.id],
+    machine,
     missions: Object.values(missions),
     alerts: Object.values(alerts),
     numbersOf: (id) => (trails[id] ? numbersDrawn(trails[id]) : []),

@@ -48,7 +48,9 @@ for (let done = 0; done < runs;) {
   console.log(`${done} of ${runs} scenarios run; commands: ${commands.join(', ')}`);
 }
 await stack.stop();
-const seconds = agreedAfterMs.sort((a, b) => a - b).map((ms) => (ms / 1000).toFixed(1));
-console.log(`Agreement after healing: median ${seconds[runs >> 1]} s, slowest ${seconds.at(-1)} s`);
+const waits = agreedAfterMs
+  .sort((a, b) => a - b)
+  .map((ms) => (ms === Infinity ? 'never' : `${(ms / 1000).toFixed(1)} s`));
+console.log(`Agreement after healing: median ${waits[runs >> 1]}, slowest ${waits.at(-1)}`);
 console.log(`${runs - failed} passed, ${failed} failed`);
 process.exit(failed ? 1 : 0);

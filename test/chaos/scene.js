@@ -1,3 +1,4 @@
+import { farmAt } from '../../functions/models/paths.js';
 import { makeFarm } from '../emulator/farm.js';
 import { checksWithout } from '../standins/machine/commandGuard.js';
 import { createDice } from './dice.js';
@@ -11,6 +12,9 @@ export async function setScene(seed, without) {
   const machine = await farm.addMachine({ base: link.url, checks: checksWithout(...without) });
   const missions = [];
   while (missions.length < 3) missions.push(await farm.readyMission(machine));
+  // A stream brings only recent changes, so a phone without a cache has to fetch these itself.
+  const yesterday = { updatedAt: Date.now() - 24 * 3_600_000 };
+  await Promise.all(missions.map(({ id }) => farmAt(farm.orgId).mission(id).update(yesterday)));
   const operators = await Promise.all(
     ['A', 'B'].map((name) => addOperator(farm, name, createDice(`${seed}/${name}`))),
   );
