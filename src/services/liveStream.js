@@ -69,9 +69,11 @@ export function keepLiveStream({ open, clock, onOpened, onEvent, onLost, onCrash
       failures = 0;
       clock.hear(event.serverTime);
       if (stream !== current) return;
-      renewIfInDoubt();
     }
-    if (stream === current) return onEvent(event);
+    if (stream === current) {
+      renewIfInDoubt();
+      return onEvent(event);
+    }
     stream.opening.push(event);
     if (event.hello) {
       clock.hear(event.hello.serverTime, stream.askedAt);

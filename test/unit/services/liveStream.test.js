@@ -28,7 +28,7 @@ test('a stream that says hello and then only beats is replaced, though a newer a
   assert.equal(open.mock.callCount(), 3);
 });
 
-test('a phone that is unsure of the time renews its stream, but not at every heartbeat', async (t) => {
+test('a phone that is unsure of the time renews its stream, but not at every message', async (t) => {
   let doubtMs = 1000;
   const open = begin(t, () => doubtMs);
   const opensAfter = async (...messages) => {
@@ -40,6 +40,6 @@ test('a phone that is unsure of the time renews its stream, but not at every hea
   const hello = { serverTime: 1, leaseMs: 300_000 };
   assert.equal(await opensAfter({ hello }, { fleet: [] }, 3000), 1);
   doubtMs = 600_000;
-  assert.equal(await opensAfter(6000), 2);
+  assert.equal(await opensAfter({ kind: 'alerts', records: [] }), 2);
   assert.equal(await opensAfter(9000), 2);
 });
