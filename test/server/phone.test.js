@@ -97,19 +97,24 @@ describe('on a phone', { concurrency: true }, () => {
     assert.deepEqual(phone.state().missions, {});
   });
 
-  test('a history of several pages arrives whole, though one page hangs and another fails', async (t) => {
-    const { farm, link, kit } = await setUp(t);
-    farm.planner.entries.push(
-      ...Array.from({ length: 210 }, () => plotTask({ machineId: kit.id })),
-    );
-    await farm.manager.call('importTasks', { machineId: kit.id });
-    const fates = [{ lost: 'silently' }, null, null, null, { lost: 'reset' }];
-    link.fate = ({ name, direction }) =>
-      name === 'listChanges' && direction === 'up' ? fates.shift() : null;
-    const phone = await openPhone(farm.manager, { base: link.url });
-    t.after(phone.close);
-    assert.equal(Object.keys(phone.state().missions).length, 211);
-  });
+  for (const [fault, lost] of [
+    ['fails', 'reset'],
+    ['hangs', 'silently'],
+  ]) {
+    test(`a history of several pages arrives whole, though a page ${fault} on the way`, async (t) => {
+      const { farm, link, kit } = await setUp(t);
+      farm.planner.entries.push(
+        ...Array.from({ length: 210 }, () => plotTask({ machineId: kit.id })),
+      );
+      await farm.manager.call('importTasks', { machineId: kit.id });
+      let requests = 0;
+      link.fate = ({ name, direction }) =>
+        name === 'listChanges' && direction === 'up' && (requests += 1) === 5 ? { lost } : null;
+      const phone = await openPhone(farm.manager, { base: link.url });
+      t.after(phone.close);
+      assert.equal(Object.keys(phone.state().missions).length, 211);
+    });
+  }
 
   test("read marks are one person's, follow them to another phone, and lapse when the alert recurs", async (t) => {
     const { farm, phone, raise } = await setUp(t);
