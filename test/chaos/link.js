@@ -75,7 +75,7 @@ export async function openLink(target = process.env.FUNCTIONS_URL) {
       httpRequest(target + request.url, { method, headers, agent }, onAnswer)
         .on('error', onError)
         .end(body);
-      link.emit('forwarded', { name, text: String(body) });
+      link.emit('forwarded', { name });
     };
 
     if (lost === 'reset') response.destroy();

@@ -14,10 +14,10 @@ jest.mock('@react-navigation/native', () => ({
 // 275 m by 111 m.
 // prettier-ignore
 const geometry = {
-    boundary: [[[[5, 52], [5.004, 52], [5.004, 52.001], [5, 52.001], [5, 52]]]],
-    route: [[[5, 52.0005], [5.004, 52.0005]]],
-    guidance: null,
-  };
+  boundary: [[[[5, 52], [5.004, 52], [5.004, 52.001], [5, 52.001], [5, 52]]]],
+  route: [[[5, 52.0005], [5.004, 52.0005]]],
+  guidance: null,
+};
 
 async function show({ mission, ...state } = {}, actions) {
   const saveMission = jest.fn(async (before, config) => {
