@@ -24,7 +24,7 @@ export function createServerClock(elapsed) {
       if (!late || read(mark, 1 + DRIFT) <= clock.latest() || serverTime > clock.latest()) {
         late = mark;
       }
-      // Only an `elapsed` that has leapt ahead can bring this about.
+      // The bounds cross if `elapsed` has leapt ahead, or this server's clock is behind the last's.
       if (clock.earliest() > clock.latest()) early = { serverTime, at: elapsed() };
     },
   };

@@ -21,7 +21,7 @@ function stopwatch(wallClock) {
   };
 }
 
-/** Server time on the phone. How the phone's own clock is set makes no difference. */
+/** Server time on the phone. How wrong the phone's own clock is makes no difference. */
 export function createTime(wallClock) {
   const elapsed = stopwatch(wallClock);
   const forAges = createServerClock(elapsed);
