@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drawTrail } from '@swathline/domain/trail/drawing.js';
 import { read } from '../../functions/models/database.js';
@@ -14,12 +14,16 @@ import { handKit, recordsOf } from './handKit.js';
 
 const LOST = { lost: 'silently' };
 
-let farm;
-before(async () => (farm = await makeFarm()));
-after(() => farm.close());
+/** On a shared farm, every case's phone would watch every case's machine. */
+async function ownFarm(t) {
+  const farm = await makeFarm();
+  t.after(farm.close);
+  return farm;
+}
 
 /** A machine with a mission, and a phone whose link the test can spoil. */
 async function setUp(t, { running = true, config, ...options } = {}) {
+  const farm = await ownFarm(t);
   const [machine, link] = await Promise.all([farm.addMachine(options), openLink()]);
   const mission = await farm.readyMission(machine, { config });
   if (running) await farm.startMission(machine, mission);
@@ -28,10 +32,11 @@ async function setUp(t, { running = true, config, ...options } = {}) {
   t.after(() => Promise.all([phone.close(), link.close()]));
   const stateBecomes = (state) =>
     phone.shows(state, ({ missions }) => missions[mission.id].state === state);
-  return { machine, link, mission, phone, device, stateBecomes };
+  return { farm, machine, link, mission, phone, device, stateBecomes };
 }
 
-describe('on a bad link', { concurrency: true }, () => {
+// A few at a time, so that no command spends its 8 s waiting behind the others' set-up.
+describe('on a bad link', { concurrency: 4 }, () => {
   test('the first Emergency Stop request is lost on both paths; one hold still stops the machine', async (t) => {
     const { machine, link, phone, stateBecomes } = await setUp(t);
     const untried = new Set(['sendCommand', 'emergencyStop']);
@@ -51,7 +56,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('resetting the emergency stop on the machine moves nothing', async (t) => {
-    const { machine, mission, phone, stateBecomes } = await setUp(t);
+    const { farm, machine, mission, phone, stateBecomes } = await setUp(t);
     await phone.tap(machine.id, 'pause');
     const earlierResume = commandFor(machine, 'resume', mission);
     await phone.tap(machine.id, 'estop');
@@ -63,7 +68,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('a Start held up in the network for 20 s does nothing', async (t) => {
-    const { machine, link, mission, phone } = await setUp(t, { running: false });
+    const { farm, machine, link, mission, phone } = await setUp(t, { running: false });
     link.fate = only(['sendCommand'], 'up', { delayMs: 20_000 });
     const shown = await phone.tap(machine.id, 'start', mission.id);
     assert.deepEqual([shown.status, shown.reason], ['timeout', 'No response from machine']);
@@ -74,7 +79,8 @@ describe('on a bad link', { concurrency: true }, () => {
     assert.equal(phone.state().machines[machine.id].currentMissionId, null);
   });
 
-  test('GNSS last said RTK fixed and then went quiet; Start is blocked', async () => {
+  test('GNSS last said RTK fixed and then went quiet; Start is blocked', async (t) => {
+    const farm = await ownFarm(t);
     const kit = await handKit(farm);
     const mission = await farm.readyMission(kit);
     await kit.post({ state: { ...kit.state(), ts: Date.now() - 31_000 } });
@@ -91,7 +97,8 @@ describe('on a bad link', { concurrency: true }, () => {
     );
   });
 
-  test('RTK flaps under trees for two minutes; one alert, with a count', async () => {
+  test('RTK flaps under trees for two minutes; one alert, with a count', async (t) => {
+    const farm = await ownFarm(t);
     const kit = await handKit(farm);
     const flaps = Array.from({ length: 13 }, (_, n) =>
       kit.event({ ts: Date.now() - 120_000 + n * 10_000 }),
@@ -104,7 +111,8 @@ describe('on a bad link', { concurrency: true }, () => {
     );
   });
 
-  test('a job that ends ten minutes into a dead zone fills in its trail and keeps its true end time', async () => {
+  test('a job that ends ten minutes into a dead zone fills in its trail and keeps its true end time', async (t) => {
+    const farm = await ownFarm(t);
     const kit = await handKit(farm);
     const startedAt = Date.now() - 660_000;
     const endedAt = startedAt + 600_000;
@@ -126,7 +134,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('the app is killed mid-mission and reopened; area and swath are the same', async (t) => {
-    const { machine, mission, phone, device } = await setUp(t, {
+    const { farm, machine, mission, phone, device } = await setUp(t, {
       timeScale: 70,
       config: { speedKmh: 1 },
     });
@@ -152,7 +160,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test("a colleague's save in between never puts other settings on the machine", async (t) => {
-    const { machine, mission } = await setUp(t, { running: false });
+    const { farm, machine, mission } = await setUp(t, { running: false });
     const colleagues = await farm.saveMission(machine, mission, { speedKmh: 12 });
     const answer = await farm.manager.call('sendCommand', commandFor(machine, 'start', mission));
     assert.match(answer.reason, /has changed this mission/);
@@ -164,7 +172,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('of two operators who start at once one wins, and the other is told who', async (t) => {
-    const { machine, mission } = await setUp(t, { running: false });
+    const { farm, machine, mission } = await setUp(t, { running: false });
     const missions = [mission, await farm.readyMission(machine)];
     const people = [farm.manager, await farm.addPerson('operator')];
     const answers = await Promise.all(
@@ -176,7 +184,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('an unanswered Start holds the mission until the machine reports idle after the deadline', async (t) => {
-    const { machine, mission, phone } = await setUp(t, { running: false });
+    const { farm, machine, mission, phone } = await setUp(t, { running: false });
     const reserved = ({ machines }) => machines[machine.id].currentMissionId;
     machine.fault('silent');
     assert.equal((await phone.tap(machine.id, 'start', mission.id)).status, 'timeout');
@@ -196,7 +204,7 @@ describe('on a bad link', { concurrency: true }, () => {
   });
 
   test('everyone sees an unconfirmed Emergency Stop, and a machine that returns unlatched raises the alarm', async (t) => {
-    const { machine, phone } = await setUp(t);
+    const { farm, machine, phone } = await setUp(t);
     const warning = ({ machines }) => machines[machine.id].unconfirmedStop;
     machine.fault('silent');
     assert.equal((await phone.tap(machine.id, 'estop')).status, 'timeout');
