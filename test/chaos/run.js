@@ -8,7 +8,7 @@ import { parseArgs } from 'node:util';
 import { exitWith, SetupProblem } from '../emulator/setupProblem.js';
 import { COMMAND_CHECKS } from '../standins/machine/commandGuard.js';
 
-// The Firestore emulator slows as it ages: its sixteenth wave takes twice the CPU of its fourth.
+// Deleted documents still slow the emulator: its sixteenth wave takes twice the CPU of its fourth.
 const WAVES_PER_BATCH = 8;
 const CORES_PER_BATCH = 2;
 // Each batch under way holds about 2 GB.

@@ -53,6 +53,8 @@ export async function startFirebaseCli({ only, host, ports, projectId }) {
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         // Each stream holds a process of the Functions emulator until its lease ends.
         STREAM_LEASE_SECONDS: '20',
+        // Java's optimising compiler doubles a fresh emulator's CPU, which real timeouts cannot spare.
+        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
       },
     },
   );
