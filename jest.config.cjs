@@ -19,7 +19,9 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/unit/app'],
     testMatch: ['**/*.test.jsx'],
-    setupFilesAfterEnv: ['<rootDir>/test/unit/app/support/nativeModules.js'],
+    setupFilesAfterEnv: ['nativeModules', 'patience'].map(
+      (name) => `<rootDir>/test/unit/app/support/${name}.js`,
+    ),
     transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
   })),
 };

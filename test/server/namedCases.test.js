@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { drawTrail } from '@swathline/domain/trail/drawing.js';
 import { read } from '../../functions/models/database.js';
 import { farmAt } from '../../functions/models/paths.js';
+import { numbersDrawn } from '../chaos/agreement.js';
 import { only, openLink } from '../chaos/link.js';
 import { caughtUp, commandFor, makeFarm } from '../emulator/farm.js';
 import { openPhone } from '../emulator/phone.js';
@@ -138,25 +139,29 @@ describe('on a bad link', { concurrency: 4 }, () => {
       timeScale: 70,
       config: { speedKmh: 1 },
     });
-    const picture = async (app) => {
-      t.after(app.actions.followTrail(mission.id));
-      await sleep(1500);
-      const trail = await app.shows('the trail', ({ trails }) => trails[mission.id]);
-      return { areaDoneHa: app.state().machines[machine.id].areaDoneHa, ...drawTrail(trail) };
-    };
-    await picture(phone);
-    await phone.shows('a sealed piece', ({ trails }) =>
-      drawTrail(trails[mission.id]).sealed.some(({ swath }) => swath.length),
-    );
+    const trailOn = (app) => app.state().trails[mission.id];
+    const pictureOn = (app) => ({
+      areaDoneHa: app.state().machines[machine.id].areaDoneHa,
+      ...drawTrail(trailOn(app)),
+    });
+    t.after(phone.actions.followTrail(mission.id));
+    await until('the trail', () => trailOn(phone));
+    await until('a sealed piece', () => pictureOn(phone).sealed.some(({ swath }) => swath.length));
     machine.timeScale = 1;
     await caughtUp(machine);
     machine.fault('silent');
-    const watched = await picture(phone);
 
     const reopened = await openPhone(farm.manager, { device });
+    t.after(reopened.actions.followTrail(mission.id));
     t.after(reopened.close);
-    assert.ok(watched.areaDoneHa > 0 && watched.sealed.some(({ swath }) => swath.length));
-    assert.deepEqual(await picture(reopened), watched);
+    await until('both apps to draw every stored point', async () => {
+      const { length } = await storedPoints(farm.orgId, mission);
+      return [phone, reopened]
+        .map(trailOn)
+        .every((trail) => trail && numbersDrawn(trail).length === length);
+    });
+    assert.ok(pictureOn(phone).areaDoneHa > 0);
+    assert.deepEqual(pictureOn(reopened), pictureOn(phone));
   });
 
   test("a colleague's save in between never puts other settings on the machine", async (t) => {

@@ -68,7 +68,7 @@ test('passes made by the app say so, and are redrawn as the width slides', async
   expect(screen.getByText('Made by the app')).toBeOnTheScreen();
   await fire(input('width slider'), 'valueChange', 10);
   expect(input('width')).toHaveDisplayValue('10');
-  expect(await screen.findByLabelText('Passes: 11', {}, { timeout: 20_000 })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Passes: 11')).toBeOnTheScreen();
   expect(screen.getByLabelText('Area: 3.02 ha')).toBeOnTheScreen();
   expect(screen.getByLabelText('Est. duration: 22 min')).toBeOnTheScreen();
   expect(map().props.scene.sheets.plan[0].lines).toHaveLength(11);
