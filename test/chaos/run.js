@@ -8,7 +8,7 @@ import { parseArgs } from 'node:util';
 import { exitWith, SetupProblem } from '../emulator/setupProblem.js';
 import { COMMAND_CHECKS } from '../standins/machine/commandGuard.js';
 
-// Deleted documents still slow the emulator: its sixteenth wave takes twice the CPU of its fourth.
+// The Firestore emulator slows as it ages, since even deleted documents weigh on its queries.
 const WAVES_PER_BATCH = 8;
 const CORES_PER_BATCH = 2;
 // Each batch under way holds about 2 GB.
@@ -18,8 +18,8 @@ const { values } = parseArgs({
   options: {
     seed: { type: 'string', default: '1' },
     runs: { type: 'string', default: '32' },
-    // Twice as many keep a restarted server so busy that the delay outlasts the healing.
-    together: { type: 'string', default: '16' },
+    // Twice as many can fill a restarted server's core, and its backlog then outlasts the healing.
+    together: { type: 'string', default: '8' },
     without: { type: 'string', multiple: true, default: [] },
   },
 });

@@ -7,12 +7,22 @@ const SOUND = [1, 2, 3, 4, 5, 6, 7, 8].map((seed) => ({ seed, without: [] }));
 const NO_EXPIRY = { seed: 12, without: ['expiry'] };
 const NO_DUPLICATE = { seed: 15, without: ['duplicate'] };
 
-let scenes;
+// Small, so that a slow computer's server still keeps up with the real timeouts.
+const WAVES = [
+  [...SOUND.slice(0, 4), NO_EXPIRY],
+  [...SOUND.slice(4), NO_DUPLICATE],
+];
+
+const scenes = [];
 const sceneOf = ({ seed }) => scenes.find((scene) => scene.seed === seed);
 
 before(async () => {
   const stack = await startStack();
-  scenes = await runWave(stack, [...SOUND, NO_EXPIRY, NO_DUPLICATE]).finally(stack.stop);
+  try {
+    for (const wave of WAVES) scenes.push(...(await runWave(stack, wave)));
+  } finally {
+    await stack.stop();
+  }
 });
 
 for (const scenario of SOUND) {
